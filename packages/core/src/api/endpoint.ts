@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+/** One HTTP route. The server registers, validates and documents it from this, and the app calls it from this. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** With `:name` for each of `params`. */
+  path: string;
+  summary: string;
+  /** Needs no token. */
+  public?: true;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** Without one, the route answers 204. */
+  response?: z.ZodType;
+}
+
+export const endpoint = <const E extends Endpoint>(definition: E): E => definition;
+
+export const idSchema = z.guid().toLowerCase();
+export const idParams = z.object({ id: idSchema });
+
+export const pageQuery = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(200).default(30),
+});
+
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+export const errorSchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { endpoint, idSchema } from './endpoint.ts';
+
+export const unitsSchema = z.enum(['kmh', 'kn']);
+export type Units = z.infer<typeof unitsSchema>;
+
+export const badgeLevelSchema = z.int().min(0).max(3);
+
+export const userSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  units: unitsSchema,
+  riderWeightKg: z.number().nullable(),
+  badgeLevel: badgeLevelSchema,
+  createdAt: z.iso.datetime(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const getMe = endpoint({ method: 'GET', path: '/me', summary: 'The signed-in rider', response: userSchema });
