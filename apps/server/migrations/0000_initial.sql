@@ -1,18 +1,18 @@
 CREATE TABLE "sign_in_links" (
 	"code_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"expires_at" timestamp with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sign_ins" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
-	"expires_at" timestamp with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "used_nonces" (
 	"nonce" text PRIMARY KEY NOT NULL,
-	"expires_at" timestamp with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -25,7 +25,7 @@ CREATE TABLE "users" (
 	"rider_weight_kg" double precision,
 	"badge_level" smallint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	CONSTRAINT "users_apple_sub_unique" UNIQUE("apple_sub"),
+	CONSTRAINT "users_appleSub_unique" UNIQUE("apple_sub"),
 	CONSTRAINT "users_handle_unique" UNIQUE("handle")
 );
 --> statement-breakpoint
@@ -35,7 +35,78 @@ CREATE TABLE "rate_limits" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_sessions" (
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "deleted_sessions_user_id_session_id_pk" PRIMARY KEY("user_id","session_id")
+);
+--> statement-breakpoint
+CREATE TABLE "session_analyses" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"outline" text NOT NULL,
+	"analysis" json NOT NULL,
+	"track" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "session_figures" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"total_dist_m" double precision NOT NULL,
+	"total_time_s" double precision NOT NULL,
+	"foil_dist_m" double precision NOT NULL,
+	"foil_time_s" double precision NOT NULL,
+	"avg_speed_ms" double precision,
+	"max_speed_ms" double precision,
+	"max_3s_speed_ms" double precision,
+	"pump_count" integer,
+	"avg_pump_hz" double precision,
+	"dist_per_pump_m" double precision,
+	"glide_count" integer,
+	"longest_glide_s" double precision,
+	"avg_hr" double precision,
+	"max_hr" double precision,
+	"power_w" double precision,
+	"run_count" integer NOT NULL,
+	"longest_run_s" double precision,
+	"longest_run_m" double precision,
+	"start_attempts" integer NOT NULL,
+	"start_successes" integer NOT NULL,
+	"gps_coverage" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "session_recordings" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"gzip" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"time_zone" text,
+	"status" text NOT NULL,
+	"simulated" boolean NOT NULL,
+	"raw_distance_m" double precision NOT NULL,
+	"foil_id" uuid,
+	"spot_id" uuid,
+	"note" text DEFAULT '' NOT NULL,
+	"shared" boolean DEFAULT false NOT NULL,
+	"overrides" json DEFAULT '[]'::json NOT NULL,
+	"inputs_id" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sign_in_links" ADD CONSTRAINT "sign_in_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_sessions" ADD CONSTRAINT "deleted_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_analyses" ADD CONSTRAINT "session_analyses_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_figures" ADD CONSTRAINT "session_figures_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_figures" ADD CONSTRAINT "session_figures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_recordings" ADD CONSTRAINT "session_recordings_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "rate_limits_resets_at" ON "rate_limits" USING btree ("resets_at");
+CREATE INDEX "rate_limits_resets_at" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "session_figures_user" ON "session_figures" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_history" ON "sessions" USING btree ("user_id","started_at","id");
