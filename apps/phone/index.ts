@@ -1,0 +1,5 @@
+import './src/platform/device-locale';
+import { registerRootComponent } from 'expo';
+import { App } from './src/app/app';
+
+registerRootComponent(App);

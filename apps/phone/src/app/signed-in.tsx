@@ -1,0 +1,21 @@
+import { type Account, AccountProvider, useRiderRefresh } from '../features/auth/account';
+import { useConfig } from '../features/config/use-config';
+import { Navigation, Screens } from './navigation';
+
+/** Everything that exists while a rider is signed in. It is mounted anew for each account. */
+export function SignedIn({ account }: { account: Account }) {
+  return (
+    <AccountProvider account={account}>
+      <LaunchRequests />
+      <Navigation>
+        <Screens />
+      </Navigation>
+    </AccountProvider>
+  );
+}
+
+function LaunchRequests() {
+  useRiderRefresh();
+  useConfig();
+  return null;
+}

@@ -1,0 +1,15 @@
+import type { Config } from '@pumpfoil/core/api/config';
+import type { LucideIcon } from 'lucide-react-native';
+
+type Routes = ReactNavigation.RootParamList;
+
+interface WayOn {
+  screen: { [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never }[keyof Routes];
+  title: string;
+  icon: LucideIcon;
+  /** Hides the entry while the server has this flag off. */
+  flag?: keyof Pick<Config, 'community_enabled'>;
+}
+
+/** The screens that Home leads to, in order. */
+export const WAYS_ON: WayOn[] = [];

@@ -1,0 +1,47 @@
+import { defineStrings } from './define-strings.ts';
+
+/** Words that many features need. */
+export const common = defineStrings('common', {
+  en: {
+    cancel: 'Cancel',
+    save: 'Save',
+    delete: 'Delete',
+    retry: 'Try again',
+    close: 'Close',
+    undo: 'Undo',
+    done: 'Done',
+    edit: 'Edit',
+    noData: 'no data',
+    knots: 'kn',
+    loading: 'Loading…',
+    offline: 'You are offline.',
+  },
+  de: {
+    cancel: 'Abbrechen',
+    save: 'Speichern',
+    delete: 'Löschen',
+    retry: 'Erneut versuchen',
+    close: 'Schließen',
+    undo: 'Rückgängig',
+    done: 'Fertig',
+    edit: 'Bearbeiten',
+    noData: 'keine Daten',
+    knots: 'kn',
+    loading: 'Wird geladen…',
+    offline: 'Du bist offline.',
+  },
+  fr: {
+    cancel: 'Annuler',
+    save: 'Enregistrer',
+    delete: 'Supprimer',
+    retry: 'Réessayer',
+    close: 'Fermer',
+    undo: 'Annuler',
+    done: 'Terminé',
+    edit: 'Modifier',
+    noData: 'aucune donnée',
+    knots: 'nd',
+    loading: 'Chargement…',
+    offline: 'Tu es hors ligne.',
+  },
+});

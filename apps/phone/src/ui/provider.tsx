@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmProvider } from './confirm';
+import { ErrorBoundary } from './error-boundary';
+import { makeStyles } from './theme';
+import { ToastProvider } from './toast';
+
+/** What the components of the design system need around them. */
+export function UiProvider({ children }: { children: ReactNode }) {
+  return (
+    <GestureHandlerRootView style={useStyles().ground}>
+      <SafeAreaProvider>
+        <ToastProvider>
+          <ConfirmProvider>
+            <ErrorBoundary>{children}</ErrorBoundary>
+          </ConfirmProvider>
+        </ToastProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({ ground: { flex: 1, backgroundColor: colors.ground } }));
