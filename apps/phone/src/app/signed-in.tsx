@@ -1,5 +1,7 @@
 import { type Account, AccountProvider, useRiderRefresh } from '../features/auth/account';
 import { useConfig } from '../features/config/use-config';
+import { ImportProvider } from '../features/import/import-provider';
+import { SyncProvider } from '../features/sync/sync-provider';
 import { Navigation, Screens } from './navigation';
 
 /** Everything that exists while a rider is signed in. It is mounted anew for each account. */
@@ -8,7 +10,11 @@ export function SignedIn({ account }: { account: Account }) {
     <AccountProvider account={account}>
       <LaunchRequests />
       <Navigation>
-        <Screens />
+        <SyncProvider>
+          <ImportProvider>
+            <Screens />
+          </ImportProvider>
+        </SyncProvider>
       </Navigation>
     </AccountProvider>
   );

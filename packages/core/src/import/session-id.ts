@@ -16,12 +16,16 @@ export function importedSessionId(content: Omit<Recording, 'sessionId'>, account
   return uuidFromName([accountId, startedAt, endedAt, checksum, hr.length, accel.length].join(' '), NAMESPACE);
 }
 
+/** The id that a name, such as `demo` or another id, has within one account. */
+export const namedSessionId = (accountId: string, name: string): string =>
+  uuidFromName(`${accountId} ${name}`, NAMESPACE);
+
 /** Gives a session file whose id belongs to another rider an id of this account's own, the same one every time. */
 export function withDerivedId(
   original: Uint8Array,
   accountId: string,
 ): { sessionId: string; sessionFile: Uint8Array<ArrayBuffer> } {
   const recording = decodeSessionFile(original);
-  const sessionId = uuidFromName(`${accountId} ${recording.sessionId}`, NAMESPACE);
+  const sessionId = namedSessionId(accountId, recording.sessionId);
   return { sessionId, sessionFile: encodeSessionFile({ ...recording, sessionId }) };
 }

@@ -1,0 +1,4 @@
+import { expose } from 'comlink';
+import { analyseFile } from './analyse-file.ts';
+
+expose(analyseFile);
