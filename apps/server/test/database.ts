@@ -46,6 +46,13 @@ export async function createPostgresDatabase(clusterUrl) {
   };
 }
 
+/** Opens a database from one of the functions above, and closes and removes it when the test `t` ends. */
+export async function openForTest(t, created, onError = rethrow) {
+  const database = await openDatabase({ ...created, onError });
+  t.after(() => database.close().finally(created.remove));
+  return database;
+}
+
 async function runOnCluster(clusterUrl, statement) {
   const client = new pg.Client(clusterUrl);
   await client.connect();

@@ -1,4 +1,4 @@
-import { execFile, execFileSync } from 'node:child_process';
+import { execFile, execFileSync, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
@@ -6,6 +6,8 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+
+const program = (name) => join(process.env.PG_BIN ?? '', name);
 
 /** PostgreSQL refuses to run as root. */
 function clusterOwner() {
@@ -27,20 +29,15 @@ export async function startPostgres() {
   const owner = clusterOwner();
   const folder = await mkdtemp(join(tmpdir(), 'pumpfoil-postgres-'));
   if (owner) await chown(folder, owner.uid, owner.gid);
-  const run = (program, ...args) =>
-    promisify(execFile)(join(process.env.PG_BIN ?? '', program), ['-D', 'cluster', ...args], { ...owner, cwd: folder });
+  const options = { ...owner, cwd: folder };
 
   const password = randomBytes(16).toString('hex');
   await writeFile(join(folder, 'password'), password);
-  await run('initdb', '-U', 'postgres', '--pwfile=password', '--auth=password', '--locale=C.UTF-8', '--no-sync');
+  const setUp = ['-D', 'cluster', '-U', 'postgres', '--pwfile=password', '-A', 'password', '--locale=C.UTF-8', '-N'];
+  await promisify(execFile)(program('initdb'), setUp, options);
 
   const port = await freePort();
-  // Without fsync the cluster still survives its own crash, though not the machine's.
-  const settings = `-p ${port} -h 127.0.0.1 -k '' -c fsync=off -c max_connections=200`;
-  const start = () => run('pg_ctl', 'start', '--wait', '--log=log', '-o', settings);
-  const crash = () => run('pg_ctl', 'stop', '--wait', '--mode=immediate');
-  await start();
-
+  let crash = await runCluster(port, options);
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
     /** Stops without warning, as in a crash, runs `whileDown`, and starts again on the same port. */
@@ -49,12 +46,31 @@ export async function startPostgres() {
       try {
         await whileDown();
       } finally {
-        await start();
+        crash = await runCluster(port, options);
       }
     },
     async stop() {
       await crash();
       await rm(folder, { recursive: true });
     },
+  };
+}
+
+/** Runs the cluster as our child, so that it ends with an interrupted test run. Gives a function that crashes it. */
+async function runCluster(port, options) {
+  // With fsync off (-F) the cluster still survives its own crash, though not the machine's.
+  const args = ['-D', 'cluster', '-h', '127.0.0.1', '-p', `${port}`, '-k', '', '-F', '-N', '200'];
+  const child = spawn(program('postgres'), args, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
+  const exited = once(child, 'exit');
+  const ready = Promise.withResolvers();
+  let log = '';
+  child.stderr.on('data', (text) => {
+    log = log.slice(-2000) + text;
+    if (log.includes('ready to accept connections')) ready.resolve();
+  });
+  await Promise.race([ready.promise, exited.then(() => Promise.reject(new Error(`PostgreSQL ended:\n${log}`)))]);
+  return async () => {
+    child.kill('SIGQUIT');
+    await exited;
   };
 }

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { OperatorError } from '../../operator-error.ts';
 import { type FileLock, tryLock } from './file-lock.ts';
@@ -20,4 +20,11 @@ export function lockDataFolder(dataDir: string): FileLock {
     );
   }
   return lock;
+}
+
+/** For commands that read a database, where opening a mistyped folder would quietly make an empty one. */
+export function requireDatabase(dataDir: string): void {
+  if (!existsSync(databaseDir(dataDir))) {
+    throw new OperatorError(`There is no database in ${dataDir}. Name the server's data folder with --data.`);
+  }
 }

@@ -2,6 +2,9 @@ import { DatabaseSync } from 'node:sqlite';
 
 const SQLITE_BUSY = 5;
 
+/** The garbage collector would close a lock that nothing refers to. */
+const held = new Set<DatabaseSync>();
+
 export interface FileLock {
   release(): void;
 }
@@ -14,10 +17,16 @@ export function tryLock(path: string, waitMs = 0): FileLock | null {
   const file = new DatabaseSync(path, { timeout: waitMs });
   try {
     file.exec('pragma journal_mode = memory; begin exclusive');
-    return { release: () => file.close() };
   } catch (error) {
     file.close();
     if (error instanceof Error && 'errcode' in error && error.errcode === SQLITE_BUSY) return null;
     throw error;
   }
+  held.add(file);
+  return {
+    release() {
+      held.delete(file);
+      file.close();
+    },
+  };
 }
