@@ -1,7 +1,7 @@
-import { distanceM } from '../geo.ts';
-import type { Recording } from '../recording/recording.ts';
+import type { Header } from '../recording/recording.ts';
+import { cleanTrack } from './gps/clean-track.ts';
+import { THRESHOLDS } from './thresholds.ts';
 
 /** The length of the cleaned track, on and off the foil, without the cost of the full analysis. */
-export function rawDistanceM({ points }: Recording): number {
-  return points.reduce((sum, point, i) => (i ? sum + distanceM(points[i - 1], point) : 0), 0);
-}
+export const rawDistanceM = (recording: Header, thresholds = THRESHOLDS): number =>
+  cleanTrack(recording, thresholds).lengthM;

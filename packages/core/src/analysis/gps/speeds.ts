@@ -1,0 +1,88 @@
+import type { TrackPoint } from '../../recording/recording.ts';
+import type { FixRange } from '../run-rule.ts';
+import { chordSpeedMs, type Path, swerveAt } from './path.ts';
+
+/** The hardest dock start gains this much in a second. */
+const MAX_GAIN_MS = 2;
+/** Half a g: more than a foil turns or brakes with, and more than the noise of good fixes. */
+const MAX_SWERVE_MS2 = 5;
+/** Speed bursts last up to 6 s. Holes up to this length are filled from the speeds on both sides. */
+const MAX_BRIDGE_MS = 8000;
+/** Steps longer than this average their noise out by themselves. */
+const SPARSE_STEP_MS = 2500;
+
+export const Source = { receiver: 0, bridged: 1, positions: 2, erraticPositions: 3 } as const;
+
+export interface Speeds {
+  speedMs: Float64Array;
+  /** Where each speed comes from, as a `Source`. */
+  source: Uint8Array;
+}
+
+/** A speed for every fix: the receiver's where it is believable, else that of the positions. */
+export function measureSpeeds(fixes: TrackPoint[], path: Path): Speeds {
+  const speeds = {
+    speedMs: new Float64Array(fixes.length).fill(Number.NaN),
+    source: new Uint8Array(fixes.length).fill(Source.bridged),
+  };
+  // Some programs write 0 throughout for a speed that they do not know.
+  const hasReceiverSpeeds = fixes.some((fix) => (fix.speedMs ?? 0) > 0);
+  for (const leg of path.legs) {
+    if (hasReceiverSpeeds) takeReceiverSpeeds(speeds, fixes, path, leg);
+    takePositionSpeeds(speeds, path, leg);
+  }
+  return speeds;
+}
+
+/** A burst is a speed that neither follows from the one before nor shows in the positions. */
+function takeReceiverSpeeds({ speedMs, source }: Speeds, fixes: TrackPoint[], path: Path, leg: FixRange): void {
+  let believedMs = 0;
+  for (let i = leg.first; i <= leg.last; i++) {
+    const reportedMs = fixes[i].speedMs;
+    if (reportedMs === null || reportedMs < 0) continue;
+    if (reportedMs > believedMs + MAX_GAIN_MS && reportedMs > 1.1 * positionSpeedMs(path, leg, i) + MAX_GAIN_MS)
+      continue;
+    speedMs[i] = believedMs = reportedMs;
+    source[i] = Source.receiver;
+  }
+  bridgeHoles(speedMs, path.t, leg);
+}
+
+function takePositionSpeeds({ speedMs, source }: Speeds, path: Path, leg: FixRange): void {
+  for (let i = leg.first; i <= leg.last; i++) {
+    if (!Number.isNaN(speedMs[i])) continue;
+    const erratic = i > leg.first && i < leg.last && swerveAt(path, i) > MAX_SWERVE_MS2;
+    source[i] = erratic ? Source.erraticPositions : Source.positions;
+    if (!erratic) speedMs[i] = positionSpeedMs(path, leg, i);
+  }
+  bridgeHoles(speedMs, path.t, leg);
+  for (let i = leg.first; i <= leg.last; i++) {
+    if (Number.isNaN(speedMs[i])) speedMs[i] = positionSpeedMs(path, leg, i);
+  }
+}
+
+/** The lesser of two estimates: the chord past the fix cancels jitter, and the median of four steps ignores a leap. */
+function positionSpeedMs(path: Path, { first, last }: FixRange, i: number): number {
+  const from = Math.max(first, i - 1);
+  const to = Math.min(last, i + 1);
+  const pastMs = chordSpeedMs(path, from, to);
+  if (i - 2 < first || i + 2 > last || path.t[to] - path.t[from] > 2 * SPARSE_STEP_MS) return pastMs;
+  const a = chordSpeedMs(path, i - 2, i - 1);
+  const b = chordSpeedMs(path, i - 1, i);
+  const c = chordSpeedMs(path, i, i + 1);
+  const d = chordSpeedMs(path, i + 1, i + 2);
+  return Math.min(pastMs, (a + b + c + d - Math.min(a, b, c, d) - Math.max(a, b, c, d)) / 2);
+}
+
+function bridgeHoles(speedMs: Float64Array, t: Float64Array, { first, last }: FixRange): void {
+  let known = -1;
+  for (let i = first; i <= last; i++) {
+    if (Number.isNaN(speedMs[i])) continue;
+    if (known >= 0 && t[i] - t[known] <= MAX_BRIDGE_MS) {
+      for (let hole = known + 1; hole < i; hole++) {
+        speedMs[hole] = speedMs[known] + ((speedMs[i] - speedMs[known]) * (t[hole] - t[known])) / (t[i] - t[known]);
+      }
+    }
+    known = i;
+  }
+}

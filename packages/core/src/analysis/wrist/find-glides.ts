@@ -1,0 +1,42 @@
+import type { Span } from '../../recording/recording.ts';
+import { MAX_GLIDE_MS } from '../limits.ts';
+import { holds, lengthMs } from '../spans.ts';
+import type { Thresholds } from '../thresholds.ts';
+import { type Heave, rmsG, sampleAt, timeOf } from './heave.ts';
+import type { Rhythm } from './rhythm.ts';
+
+/** The hand still moves in a glide, but its RMS stays under this share of a stroke's peak. */
+const CALM_RMS = 0.25;
+/** A single swing of this share of a stroke ends the calm. */
+const CALM_PEAK = 0.7;
+
+/** The calm stretches between a run's pumps. A stroke reaches half a period to either side of its peak. */
+export function findGlides(
+  heave: Heave,
+  rhythm: Rhythm,
+  pumpTimes: number[],
+  run: Span,
+  { minGlideS }: Thresholds,
+): Span[] {
+  const halfStrokeMs = Math.round(rhythm.periodMs / 2);
+  const starts = [run.startT, ...pumpTimes.map((t) => t + halfStrokeMs)];
+  const ends = [...pumpTimes.map((t) => t - halfStrokeMs), run.endT];
+  return starts
+    .map((startT, i) => ({ startT, endT: ends[i] }))
+    .filter(
+      (rest) =>
+        lengthMs(rest) >= 1000 * minGlideS &&
+        lengthMs(rest) < MAX_GLIDE_MS &&
+        holds(heave.covered, rest) &&
+        rmsG(heave, rest) < CALM_RMS * rhythm.strokeG,
+    );
+}
+
+/** When the calm that follows the pump at `pumpT` ends. */
+export function calmUntilT(heave: Heave, { periodMs, strokeG }: Rhythm, pumpT: number): number {
+  const strokeEndT = pumpT + periodMs / 2;
+  const first = sampleAt(heave, pumpT + periodMs);
+  let i = first;
+  while (i < heave.g.length && Math.abs(heave.g[i]) < CALM_PEAK * strokeG) i++;
+  return timeOf(heave, i) - strokeEndT < periodMs ? strokeEndT : timeOf(heave, i);
+}
