@@ -1,25 +1,30 @@
-import { createHash } from 'node:crypto';
-import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
-import { inArray, lte, sql } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import { and, eq, inArray, lte, not, sql } from 'drizzle-orm';
 import type { Db } from './database.ts';
 import { rateLimits } from './tables.ts';
 
 interface Window {
-  /** Hits so far, this one included. */
+  /** Hits so far. */
   current: number;
   /** Milliseconds until the count starts again. */
   ttl: number;
 }
 
 const hasEnded = lte(rateLimits.resetsAt, sql`now()`);
+const windowColumns = {
+  current: rateLimits.hits,
+  ttl: sql`ceil(extract(epoch from ${rateLimits.resetsAt} - now()) * 1000)`.mapWith(Number),
+};
+
+/** Keys come from requests. Hashed, they have a fixed size and keep addresses out of sight. */
+const stored = (key: string) => hash('sha256', key, 'base64url');
 
 /** Counts a hit on `key` in a fixed window that all processes share. */
 export async function countHit(db: Db, key: string, windowMs: number): Promise<Window> {
   const resetsAt = sql`now() + make_interval(secs => ${windowMs / 1000})`;
   const [{ current, ttl }] = await db
     .insert(rateLimits)
-    // Keys come from requests. Hashed, they have a fixed size and keep addresses out of sight.
-    .values({ key: createHash('sha256').update(key).digest('base64url'), hits: 1, resetsAt })
+    .values({ key: stored(key), hits: 1, resetsAt })
     .onConflictDoUpdate({
       target: rateLimits.key,
       set: {
@@ -27,37 +32,21 @@ export async function countHit(db: Db, key: string, windowMs: number): Promise<W
         resetsAt: sql`case when ${hasEnded} then ${resetsAt} else ${rateLimits.resetsAt} end`,
       },
     })
-    .returning({
-      current: rateLimits.hits,
-      ttl: sql`ceil(extract(epoch from ${rateLimits.resetsAt} - now()) * 1000)`.mapWith(Number),
-      // A count is not worth waiting for the disk. The setting lasts for this statement only.
-      unsynced: sql`set_config('synchronous_commit', 'off', true)`,
-    });
+    // A count is not worth waiting for the disk. The setting ends with the transaction, so call this outside one.
+    .returning({ ...windowColumns, unsynced: sql`set_config('synchronous_commit', 'off', true)` });
   if (current === 1) await forgetEndedWindows(db);
   return { current, ttl };
+}
+
+export async function readHits(db: Db, key: string): Promise<Window> {
+  const [window] = await db
+    .select(windowColumns)
+    .from(rateLimits)
+    .where(and(eq(rateLimits.key, stored(key)), not(hasEnded)));
+  return window ?? { current: 0, ttl: 0 };
 }
 
 async function forgetEndedWindows(db: Db): Promise<void> {
   const ended = db.select({ key: rateLimits.key }).from(rateLimits).where(hasEnded).for('update', { skipLocked: true });
   await db.delete(rateLimits).where(inArray(rateLimits.key, ended));
-}
-
-/** The plugin hands a child store the route's limit, with the route under `routeInfo`; its types say otherwise. */
-type RouteLimit = Parameters<FastifyRateLimitStore['child']>[0] & { routeInfo?: { method?: string; url?: string } };
-
-/** The `store` for @fastify/rate-limit. Each route with a limit of its own counts separately. */
-export function rateLimitStore(db: Db): FastifyRateLimitStoreCtor {
-  return class DatabaseStore implements FastifyRateLimitStore {
-    #route = '';
-
-    incr(key: string, done: (error: Error | null, window?: Window) => void, windowMs: number): void {
-      countHit(db, `${this.#route} ${key}`, windowMs).then((window) => done(null, window), done);
-    }
-
-    child({ routeInfo }: RouteLimit): DatabaseStore {
-      const store = new DatabaseStore();
-      store.#route = `${routeInfo?.method} ${routeInfo?.url}`;
-      return store;
-    }
-  };
 }

@@ -19,13 +19,8 @@ interface Worker<Payload> {
 }
 
 export interface Jobs {
-  /** Given a transaction, the job exists only if that commits. Background jobs wait for all others. */
-  enqueue<Payload extends object>(
-    db: Db,
-    queue: Queue<Payload>,
-    payload: Payload,
-    options?: { background: boolean },
-  ): Promise<void>;
+  /** Given a transaction, the job exists only if that commits. */
+  enqueue<Payload extends object>(db: Db, queue: Queue<Payload>, payload: Payload): Promise<void>;
   work<Payload extends object>(queue: Queue<Payload>, worker: Worker<Payload>): Promise<void>;
   /** Lets running jobs finish and takes no more. */
   stop(): Promise<void>;
@@ -78,8 +73,8 @@ export async function startJobs(database: Database, queues: Queue<object>[], onE
   }
 
   return {
-    async enqueue(db, queue, payload, options) {
-      await boss.send(queue.name, payload, { db: fromDrizzle(db, sql), priority: options?.background ? -1 : 0 });
+    async enqueue(db, queue, payload) {
+      await boss.send(queue.name, payload, { db: fromDrizzle(db, sql) });
       await notify(db, WAKE_CHANNEL, queue.name);
     },
     async work(queue, { concurrency, run, giveUp }) {
