@@ -9,7 +9,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
+import { historyScreens } from '../features/history/screens';
 import { homeScreens } from '../features/home/screens';
+import { sessionDetailScreens } from '../features/session-detail/screens';
 import { ErrorBoundary } from '../ui/error-boundary';
 import { Header } from '../ui/header';
 import { useTheme } from '../ui/theme';
@@ -21,6 +23,8 @@ const RootStack = createNativeStackNavigator({
   screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
   screens: {
     ...homeScreens,
+    ...historyScreens,
+    ...sessionDetailScreens,
   },
 });
 

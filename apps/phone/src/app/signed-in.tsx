@@ -2,6 +2,7 @@ import { type Account, AccountProvider, useRiderRefresh } from '../features/auth
 import { useConfig } from '../features/config/use-config';
 import { ImportProvider } from '../features/import/import-provider';
 import { SyncProvider } from '../features/sync/sync-provider';
+import { PreloadMap } from '../map/engine';
 import { Navigation, Screens } from './navigation';
 
 /** Everything that exists while a rider is signed in. It is mounted anew for each account. */
@@ -9,6 +10,7 @@ export function SignedIn({ account }: { account: Account }) {
   return (
     <AccountProvider account={account}>
       <LaunchRequests />
+      <PreloadMap />
       <Navigation>
         <SyncProvider>
           <ImportProvider>
