@@ -51,3 +51,11 @@ export const getConfig = endpoint({
   public: true,
   response: configSchema,
 });
+
+export const getHealth = endpoint({
+  method: 'GET',
+  path: '/health',
+  summary: 'Answers while the server can reach its database',
+  public: true,
+  response: z.object({ status: z.literal('ok') }),
+});

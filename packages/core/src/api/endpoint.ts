@@ -8,11 +8,17 @@ export interface Endpoint {
   summary: string;
   /** Needs no token. */
   public?: true;
+  /** Needs the staff secret in place of a rider's token. */
+  staff?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
-  /** Without one, the route answers 204. */
+  /** Takes a file in the multipart field `file`, in place of `body`. */
+  upload?: true;
+  /** Without this or `download`, the route answers 204. */
   response?: z.ZodType;
+  /** The media type of the file that it answers with, in place of `response`. */
+  download?: string;
 }
 
 export const endpoint = <const E extends Endpoint>(definition: E): E => definition;

@@ -59,6 +59,7 @@ export const uploadSession = endpoint({
   method: 'POST',
   path: '/sessions',
   summary: 'Upload a session file in the multipart field `file`; a repeat succeeds',
+  upload: true,
   query: z.object({ restore: z.stringbool().optional() }),
   response: receiptSchema,
 });
@@ -101,4 +102,20 @@ export const retrySession = endpoint({
   summary: 'Run a failed analysis again',
   params: idParams,
   response: receiptSchema,
+});
+
+export const downloadSessionFile = endpoint({
+  method: 'GET',
+  path: '/sessions/:id/file',
+  summary: 'The session file, byte for byte as it was uploaded',
+  params: idParams,
+  download: 'application/octet-stream',
+});
+
+export const downloadSessionGpx = endpoint({
+  method: 'GET',
+  path: '/sessions/:id/gpx',
+  summary: 'The recording as GPX',
+  params: idParams,
+  download: 'application/gpx+xml',
 });

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { endpoint, idSchema } from './endpoint.ts';
 
+export const MAX_DISPLAY_NAME_LENGTH = 40;
+
 export const unitsSchema = z.enum(['kmh', 'kn']);
 export type Units = z.infer<typeof unitsSchema>;
 

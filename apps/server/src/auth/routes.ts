@@ -1,0 +1,40 @@
+import { signInWithApple, signInWithLink, signOut } from '@pumpfoil/core/api/auth';
+import { createSignInLink } from '@pumpfoil/core/api/staff';
+import { getMe } from '@pumpfoil/core/api/user';
+import { HttpError } from '../http/errors.ts';
+import { localUrl } from '../http/listen.ts';
+import { addressOf, createRateLimit } from '../http/rate-limit.ts';
+import type { Route } from '../http/route.ts';
+import type { Services } from '../services.ts';
+import type { Apple } from './apple.ts';
+import { findAppleRider } from './apple-sign-in.ts';
+import { createLink, redeemLink } from './links.ts';
+import { toUser } from './riders.ts';
+import type { Tokens } from './tokens.ts';
+
+export function authRoutes(
+  route: Route,
+  { db, settings }: Services<'db' | 'settings'>,
+  tokens: Tokens,
+  apple: Apple | undefined,
+): void {
+  // Only failures count, so that a whole club can sign in from one Wi-Fi.
+  const limit = createRateLimit(db, { name: 'sign-in', max: settings.failedSignInsPerMinute, windowMs: 60_000 });
+
+  route(signInWithApple, async ({ body, request }) => {
+    if (!apple) throw new HttpError(503, 'apple_unavailable', 'This server is not set up for Sign in with Apple.');
+    return tokens.signIn(await limit.spendOnRefusal(addressOf(request), () => findAppleRider(db, apple, body)));
+  });
+
+  route(signInWithLink, async ({ body, request }) =>
+    tokens.signIn(await limit.spendOnRefusal(addressOf(request), () => redeemLink(db, body.code))),
+  );
+
+  route(signOut, ({ signInId }) => tokens.signOut(signInId));
+
+  route(getMe, async ({ rider }) => toUser(rider));
+
+  route(createSignInLink, ({ body, request }) =>
+    createLink(db, settings.publicUrl ?? localUrl(request.server), body.handle),
+  );
+}

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import type { Override } from '@pumpfoil/core/analysis/schema';
+import type { SessionPatch } from '@pumpfoil/core/api/sessions';
+import { eq } from 'drizzle-orm';
+import { withRiderLock } from '../auth/riders.ts';
+import type { Db, Tx } from '../db/database.ts';
+import { HttpError, notFound } from '../http/errors.ts';
+import type { Services } from '../services.ts';
+import { requireOwnSession } from './access.ts';
+import { AnalysisError, computeResult, storeResult } from './results.ts';
+import { deletedSessions, type SessionRow, sessions } from './tables.ts';
+
+type Fields = Omit<SessionPatch, 'overrides'>;
+type EditServices = Services<'db' | 'pool' | 'settings' | 'log'>;
+
+/** Applies all of a patch or none of it. New overrides are stored together with the result that follows from them. */
+export async function editSession(
+  services: EditServices,
+  userId: string,
+  id: string,
+  patch: SessionPatch,
+): Promise<void> {
+  const { db } = services;
+  const { overrides, ...fields } = patch;
+  if (!overrides) {
+    return withRiderLock(db, userId, async (tx) => setFields(tx, await requireOwnSession(tx, userId, id), fields));
+  }
+  // The analysis runs outside the lock. A round is repeated only if another change to this session got in first.
+  for (let stored = false; !stored; ) {
+    const session = await requireOwnSession(db, userId, id);
+    const result = await analyseWith(services, session, overrides);
+    if (!result) continue;
+    stored = await withRiderLock(db, userId, async (tx) => {
+      if (!(await storeResult(tx, session, result))) return false;
+      await tx.update(sessions).set({ overrides, inputsId: randomUUID() }).where(eq(sessions.id, id));
+      await setFields(tx, session, fields);
+      return true;
+    });
+  }
+}
+
+function analyseWith(services: EditServices, session: SessionRow, overrides: Override[]) {
+  return computeResult(services, session, overrides).catch((err: unknown) => {
+    if (!(err instanceof AnalysisError)) throw err;
+    services.log.error({ err }, 'analysis with new overrides failed');
+    throw new HttpError(
+      422,
+      'analysis_failed',
+      'The session could not be analysed with this change, so it is as it was.',
+    );
+  });
+}
+
+async function setFields(tx: Tx, session: SessionRow, fields: Fields): Promise<void> {
+  if (fields.foilId) throw notFound('foil');
+  if (fields.spotId) throw notFound('spot');
+  if (Object.keys(fields).length > 0) await tx.update(sessions).set(fields).where(eq(sessions.id, session.id));
+}
+
+/** The recording, figures and analysis go with the row. Only the id is remembered. */
+export function removeSession(db: Db, userId: string, id: string): Promise<void> {
+  return withRiderLock(db, userId, async (tx) => {
+    await requireOwnSession(tx, userId, id);
+    await tx.delete(sessions).where(eq(sessions.id, id));
+    await tx.insert(deletedSessions).values({ userId, sessionId: id });
+  });
+}

@@ -1,0 +1,50 @@
+import {
+  deleteSession,
+  downloadSessionFile,
+  downloadSessionGpx,
+  getSession,
+  listSessions,
+  patchSession,
+  retrySession,
+  uploadSession,
+} from '@pumpfoil/core/api/sessions';
+import { createRateLimit } from '../http/rate-limit.ts';
+import { clientHasCurrent } from '../http/revalidate.ts';
+import type { Route } from '../http/route.ts';
+import { withUploadedFile } from '../http/uploaded-file.ts';
+import type { Services } from '../services.ts';
+import { retryAnalysis } from './analysis-job.ts';
+import { gpxFile, originalFile } from './downloads.ts';
+import { editSession, removeSession } from './edit.ts';
+import { listOwnSessions, readOwnSession, readSessionState } from './read.ts';
+import { saveUpload } from './upload.ts';
+
+export function sessionRoutes(route: Route, services: Services): void {
+  const { db, settings } = services;
+  const uploadLimit = createRateLimit(db, { name: 'upload', max: settings.uploadsPerHour, windowMs: 3_600_000 });
+
+  route(uploadSession, async ({ rider, query, request }) => {
+    await uploadLimit.spend(rider.id);
+    return withUploadedFile(request, (readFile) => saveUpload(services, rider.id, readFile, query));
+  });
+
+  route(listSessions, ({ rider, query }) => listOwnSessions(db, rider.id, query));
+
+  route(getSession, async ({ rider, params, reply }) => {
+    if (clientHasCurrent(reply, await readSessionState(db, rider.id, params.id))) return reply.code(304).send();
+    return readOwnSession(db, rider.id, params.id);
+  });
+
+  route(patchSession, async ({ rider, params, body }) => {
+    await editSession(services, rider.id, params.id, body);
+    return readOwnSession(db, rider.id, params.id);
+  });
+
+  route(deleteSession, ({ rider, params }) => removeSession(db, rider.id, params.id));
+
+  route(retrySession, ({ rider, params }) => retryAnalysis(services, rider.id, params.id));
+
+  route(downloadSessionFile, ({ rider, params }) => originalFile(db, rider.id, params.id));
+
+  route(downloadSessionGpx, ({ rider, params }) => gpxFile(services, rider.id, params.id));
+}
