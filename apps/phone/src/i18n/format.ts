@@ -77,6 +77,8 @@ export function createFormat(units: Units) {
     clock,
     date,
     time,
+    month: (iso: string, timeZone?: string | null) =>
+      formatDate(new Date(iso), { month: 'long', year: 'numeric' }, timeZone),
     dateTime: (iso: string, timeZone?: string | null) => `${date(iso, timeZone)}, ${time(iso, timeZone)}`,
   };
 }

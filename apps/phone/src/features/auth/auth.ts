@@ -93,14 +93,16 @@ export const auth = {
     return current;
   },
 
-  signIn({ token, user }: SignedIn): void {
+  signIn({ token, user }: SignedIn): Account {
     const previous = auth.current();
     if (previous?.id !== user.id) previous?.signOut();
     storedRider(user.id).set(user);
     secureToken.set(token);
     storedAccountId.set(user.id);
-    current = openAccount({ token, user });
+    const account = openAccount({ token, user });
+    current = account;
     announce();
+    return account;
   },
 
   /** Hears of each change of account, and of the rider's details. */

@@ -1,9 +1,21 @@
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { NoSessions } from '../history/no-sessions';
+import { useSessions } from '../sessions/use-sessions';
+import { SyncStatus } from '../sync/sync-status';
+import { LatestSession } from './latest-session';
+import { t } from './strings.ts';
 import { WaysOnList } from './ways-on-list';
 
 export function HomeScreen() {
+  const list = useSessions();
+  const latest = list.sessions.at(0);
   return (
-    <Screen>
+    <Screen flush onRefresh={list.refresh}>
+      {latest ? <LatestSession session={latest} /> : <NoSessions {...list} />}
+      <Section title={t('sync')}>
+        <SyncStatus />
+      </Section>
       <WaysOnList />
     </Screen>
   );

@@ -1,5 +1,7 @@
 import type { Config } from '@pumpfoil/core/api/config';
 import type { LucideIcon } from 'lucide-react-native';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import { t as history } from '../history/strings.ts';
 
 type Routes = ReactNavigation.RootParamList;
 
@@ -12,4 +14,4 @@ interface WayOn {
 }
 
 /** The screens that Home leads to, in order. */
-export const WAYS_ON: WayOn[] = [];
+export const WAYS_ON: WayOn[] = [{ screen: 'History', title: history('title'), icon: History }];
