@@ -44,7 +44,6 @@ function Group({ title, lines, onOpen }: { title: string; lines: ImportLine[]; o
   return (
     <Section title={title} action={<Text variant="value">{format.number(lines.length)}</Text>}>
       {lines.slice(0, rows).map((line, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: names may repeat, and a finished report never changes.
         <Line key={index} line={line} onOpen={onOpen} />
       ))}
       {lines.length > rows && (
