@@ -51,14 +51,16 @@ export class Activity {
       if (isFix(sample)) this.hasUntimedFixes = true;
       return;
     }
-    this.runningSince ??= sample.time;
+    // A leap of over a day may be a stray point, which only the whole file can tell.
+    const leapMs = Math.abs(sample.time - (this.samples.at(-1)?.time ?? 0));
+    if (this.runningSince === undefined || leapMs > MAX_RECORDING_MS) this.runningSince = sample.time;
     if (sample.time - this.runningSince > MAX_RECORDING_MS) throw tooLong();
     if (this.samples.push(sample) > MAX_SAMPLES) throw tooLarge('The recording');
   }
 
   /** Notes that the recorder stood still at a moment, by default that of the latest sample. */
   stop(time = this.samples.at(-1)?.time): void {
-    if (time !== undefined) this.stops.push(time);
+    if (time !== undefined && this.stops.push(time) > MAX_SAMPLES) throw tooLarge('The recording');
     this.runningSince = undefined;
   }
 }

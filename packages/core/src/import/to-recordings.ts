@@ -9,6 +9,9 @@ import { sportOf } from './sport.ts';
 const MAX_SEAMLESS_GAP_MS = 3000;
 /** A timer that was resumed after this long is on its next outing. */
 const MIN_OUTING_GAP_MS = 4 * 3_600_000;
+/** At each end of an activity, this many samples may be strays, if they are no more than this share. */
+const MAX_STRAYS = 5;
+const MAX_STRAY_SHARE = 0.05;
 
 export interface Converted {
   recording: Recording;
@@ -24,9 +27,10 @@ interface Outing {
 /** Turns a file's activities into recordings, or throws the reason why it holds none. */
 export function toRecordings(activities: Activity[], accountId: string): Converted[] {
   const converted = activities.flatMap((activity) => {
-    const outings = outingsOf(activity).filter(({ samples }) => samples.some(isFix));
+    const inOrder = withoutStrays(activity.samples.sort((a, b) => a.time - b.time));
+    const outings = outingsOf(inOrder, activity.stops).filter(({ samples }) => samples.some(isFix));
     const notices = new Set(activity.notices);
-    if (activity.hasUntimedFixes) notices.add('points_skipped');
+    if (activity.hasUntimedFixes || inOrder.length < activity.samples.length) notices.add('points_skipped');
     if (outings.length > 1) notices.add('split');
     const sport = sportOf(activity.sports, activity.titles);
     return outings.map((outing) => {
@@ -51,11 +55,22 @@ function whyEmpty(activities: Activity[]): FileError {
   return new FileError('file_no_activity', 'The file holds no recorded activity.');
 }
 
+/** Drops the odd point that is dated days apart from all the rest, such as a fix cached since the last ride. */
+function withoutStrays(samples: Sample[]): Sample[] {
+  const strayCount = Math.min(MAX_STRAYS, Math.floor(samples.length * MAX_STRAY_SHARE));
+  let [first, end] = [0, samples.length];
+  const leapsTo = (i: number) => samples[i].time - samples[i - 1].time > MAX_RECORDING_MS;
+  for (let count = 1; count <= strayCount; count++) {
+    if (leapsTo(count)) first = count;
+    if (leapsTo(samples.length - count)) end = samples.length - count;
+  }
+  return samples.slice(first, end);
+}
+
 /** One outing, unless the activity is too long for one recording and has long pauses to be split at. */
-function outingsOf(activity: Activity): Outing[] {
-  const samples = activity.samples.sort((a, b) => a.time - b.time);
-  const stops = activity.stops.sort((a, b) => a - b);
+function outingsOf(samples: Sample[], stops: number[]): Outing[] {
   if (samples.length === 0) return [];
+  stops.sort((a, b) => a - b);
   const mustSplit = samples[samples.length - 1].time - samples[0].time > MAX_RECORDING_MS;
   let outing: Outing = { samples: [], pauses: [] };
   const outings = [outing];

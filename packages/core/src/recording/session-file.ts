@@ -1,6 +1,6 @@
 import CRC32 from 'crc-32';
 import { strFromU8, strToU8 } from 'fflate';
-import { FileError } from './file-error.ts';
+import { emptyFile, FileError, tooLarge, tooLong } from './file-error.ts';
 import {
   type AccelBlock,
   type Header,
@@ -48,8 +48,8 @@ export function encodeSessionFile({ accel, ...header }: Recording): Uint8Array<A
 
 /** Throws a `FileError` for anything but a whole session file within the limits. */
 export function decodeSessionFile(bytes: Uint8Array): Recording {
-  if (bytes.length === 0) throw new FileError('file_empty', 'The file is empty.');
-  if (bytes.length > MAX_RECORDING_BYTES) throw new FileError('file_too_large', 'The file is larger than 64 MB.');
+  if (bytes.length === 0) throw emptyFile();
+  if (bytes.length > MAX_RECORDING_BYTES) throw tooLarge();
   if (!isSessionFile(bytes)) throw new FileError('file_unknown_format', 'The file is not a session file (.pfs).');
   if (bytes.length < HEADER_OFFSET + 2 * WORD_BYTES) throw damaged('it is cut off');
   if (magicOf(bytes) !== MAGIC) {
@@ -74,7 +74,7 @@ function readHeader(json: Uint8Array): Header {
   if (error) throw damaged(`its header has no valid "${error.issues[0].path.join('.')}"`);
   const durationMs = Date.parse(header.endedAt) - Date.parse(header.startedAt);
   if (durationMs < 0) throw damaged('it ends before it starts');
-  if (durationMs > MAX_RECORDING_MS) throw new FileError('file_too_long', 'The recording is longer than 24 hours.');
+  if (durationMs > MAX_RECORDING_MS) throw tooLong();
   return header;
 }
 

@@ -15,10 +15,13 @@ interface Decompressor {
 type Method = (onData: FlateStreamHandler) => Decompressor;
 
 const READ_BYTES = 64 * 1024;
-/** Deflate expands a thousandfold at most, so one slice gives 4 MB at worst. */
-const SLICE_BYTES = 4 * 1024;
+/** Deflate expands a thousandfold at most, so one slice gives 2 MB at worst. */
+const SLICE_BYTES = 2 * 1024;
 const GZIP_TRAILER_BYTES = 8;
+/** How much better than its start the whole of a file may pack. */
+const MAX_RATIO_DRIFT = 4;
 
+const GZIP: Method = (onData) => new Gunzip(onData);
 export const STORED = 0;
 const ZIP_METHODS: Partial<Record<number, Method>> = {
   [STORED]: (onData) => ({ push: (bytes, isLast) => onData(new Uint8Array(bytes), isLast) }),
@@ -32,6 +35,7 @@ const unpacksTooLarge = () => tooLarge('Unpacked, the file');
 async function unpack(packed: FileSource, method: Method, enough: number, onUnpacked: OnUnpacked) {
   const parts: Uint8Array[] = [];
   let size = 0;
+  let packedSize = 0;
   let checksum = 0;
   const decompressor = method((part) => {
     parts.push(part);
@@ -42,15 +46,17 @@ async function unpack(packed: FileSource, method: Method, enough: number, onUnpa
     const piece = await packed.read(offset, Math.min(READ_BYTES, packed.size - offset));
     for (let at = 0; at < piece.length && size <= enough; at += SLICE_BYTES) {
       const sizeBefore = size;
+      const slice = piece.subarray(at, at + SLICE_BYTES);
+      packedSize += slice.length;
       try {
-        decompressor.push(piece.subarray(at, at + SLICE_BYTES), offset + at + SLICE_BYTES >= packed.size);
+        decompressor.push(slice, packedSize === packed.size);
       } catch {
         throw damaged();
       }
       await onUnpacked(size - sizeBefore);
     }
   }
-  return { parts, size, checksum };
+  return { parts, size, packedSize, checksum };
 }
 
 function joined({ parts, size }: { parts: Uint8Array[]; size: number }): Uint8Array {
@@ -63,13 +69,27 @@ function joined({ parts, size }: { parts: Uint8Array[]; size: number }): Uint8Ar
   return bytes;
 }
 
+/** A gzip that is cut off ends in noise where its size should be, so the size is held against how its start unpacks. */
+async function couldUnpackTo(size: number, packed: FileSource, onUnpacked: OnUnpacked): Promise<boolean> {
+  const head = await unpack(packed, GZIP, HEAD_BYTES, onUnpacked);
+  return size <= (head.size / head.packedSize) * packed.size * MAX_RATIO_DRIFT;
+}
+
 export async function gunzip(packed: FileSource, onUnpacked: OnUnpacked): Promise<Uint8Array> {
   if (packed.size < GZIP_TRAILER_BYTES) throw damaged();
-  const unpacked = await unpack(packed, (onData) => new Gunzip(onData), MAX_RECORDING_BYTES, onUnpacked);
-  if (unpacked.size > MAX_RECORDING_BYTES) throw unpacksTooLarge();
   const trailer = viewOf(await packed.read(packed.size - GZIP_TRAILER_BYTES, GZIP_TRAILER_BYTES));
-  if (trailer.getInt32(0, true) !== unpacked.checksum) throw damaged();
-  return joined(unpacked);
+  const declaredSize = trailer.getUint32(4, true);
+  if (declaredSize > MAX_RECORDING_BYTES && (await couldUnpackTo(declaredSize, packed, onUnpacked))) {
+    throw unpacksTooLarge();
+  }
+  const unpacked = await unpack(packed, GZIP, MAX_RECORDING_BYTES, onUnpacked);
+  if (unpacked.size > MAX_RECORDING_BYTES) throw unpacksTooLarge();
+  const bytes = joined(unpacked);
+  // The trailer speaks for the last member only, which is nearly always the whole.
+  const lastMember = bytes.subarray(bytes.length - declaredSize);
+  const checksum = lastMember.length === bytes.length ? unpacked.checksum : CRC32.buf(lastMember);
+  if (trailer.getInt32(0, true) !== checksum) throw damaged();
+  return bytes;
 }
 
 function methodOf(entry: ZipEntry): Method {

@@ -32,6 +32,7 @@ export function* parseFit(bytes: Uint8Array): Parsing<Activity[]> {
     if (fault) activity.notices.add(fault);
     if (activities.length === 0 || activity.samples.length > 0) activities.push(activity);
     start = end;
+    yield start / bytes.length;
   }
   return activities;
 }
