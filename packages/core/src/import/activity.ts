@@ -1,4 +1,4 @@
-import { tooLarge, tooLong } from '../recording/file-error.ts';
+import { FileError, tooLarge, tooLong } from '../recording/file-error.ts';
 import { type AccelBlock, MAX_RECORDING_MS } from '../recording/recording.ts';
 import type { ImportNotice } from './notices.ts';
 
@@ -21,6 +21,7 @@ const EARLIEST_TIME = Date.UTC(2000, 0);
 const LATEST_TIME = Date.UTC(2100, 0);
 /** More fixes than this cannot fit into a session file. */
 const MAX_SAMPLES = 1_000_000;
+const MAX_ACTIVITIES = 1000;
 
 /** Receivers without a fix write no position, or 0, 0. */
 export const isFix = (sample: Partial<Sample>): sample is Fix =>
@@ -62,5 +63,14 @@ export class Activity {
   stop(time = this.samples.at(-1)?.time): void {
     if (time !== undefined && this.stops.push(time) > MAX_SAMPLES) throw tooLarge('The recording');
     this.runningSince = undefined;
+  }
+}
+
+/** Adds to the activities of one file. All of them stay in memory until its end, so they share the limit. */
+export function keepActivity(activities: Activity[], activity: Activity): void {
+  activities.push(activity);
+  const sampleCount = activities.reduce((sum, { samples }) => sum + samples.length, 0);
+  if (activities.length > MAX_ACTIVITIES || sampleCount > MAX_SAMPLES) {
+    throw new FileError('file_too_large', 'The file holds too many activities. Export them as files of their own.');
   }
 }

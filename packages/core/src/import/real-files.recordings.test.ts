@@ -13,11 +13,14 @@ test('every FIT file gives the positions, speeds and heart rates that another de
   assert.ok(paths.length > 0);
   for (const path of paths) {
     const { records } = await new FitParser().parseAsync(read(path));
+    const results = await importAll(read(path));
+    // The other decoder makes a record of the bytes at which a file is cut off.
+    if (results[0].notices?.includes('cut_off')) records.pop();
     const fixes = Map.groupBy(
       records.filter((record) => record.position_lat),
       ({ timestamp }) => timestamp.getTime(),
     );
-    const recordings = (await importAll(read(path))).flatMap(({ recording }) => recording ?? []);
+    const recordings = results.flatMap(({ recording }) => recording ?? []);
     assert.equal(recordings.flatMap(({ points }) => points).length, fixes.size, path);
     for (const { startedAt, points, hr } of recordings) {
       const bpmAt = new Map(hr.map(({ t, bpm }) => [t, bpm]));

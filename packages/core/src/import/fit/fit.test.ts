@@ -136,6 +136,7 @@ test('a file without a recorded track is refused for what it is', async () => {
     [writeFit([{ type: 20, fields: [fitTimestamp(0), [3, 'uint8', 90]] }]), 'file_no_positions'],
     [writeFit([{ type: 20, fields: fitPosition(0) }]), 'file_no_times'],
     [CLEAN.slice(0, 20), 'file_damaged'],
+    [Buffer.concat(Array(1001).fill(CLEAN)), 'file_too_large'],
   ];
   for (const [bytes, code] of refusals) assert.deepEqual(await outcomesOf(bytes), [code]);
 });

@@ -1,6 +1,6 @@
 import { getFitSportName } from 'fit-file-parser/profile';
 import { FileError } from '../../recording/file-error.ts';
-import { Activity, type Parsing, type Sample } from '../activity.ts';
+import { Activity, keepActivity, type Parsing, type Sample } from '../activity.ts';
 import { AccelBlocks } from './accel-blocks.ts';
 import { addAccelerometerData, addFoilMotionData } from './acceleration.ts';
 import { developerFieldKey, type FitMessage } from './message.ts';
@@ -30,7 +30,7 @@ export function* parseFit(bytes: Uint8Array): Parsing<Activity[]> {
     const { end, fault } = yield* readMessages(bytes, start, messageReader(activity, blocks));
     blocks.flush();
     if (fault) activity.notices.add(fault);
-    if (activities.length === 0 || activity.samples.length > 0) activities.push(activity);
+    keepActivity(activities, activity);
     start = end;
     yield start / bytes.length;
   }

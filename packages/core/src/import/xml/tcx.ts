@@ -1,4 +1,4 @@
-import { Activity, type Parsing, type Sample } from '../activity.ts';
+import { Activity, keepActivity, type Parsing, type Sample } from '../activity.ts';
 import { readElements } from './elements.ts';
 import { parseNumber, parseTime } from './values.ts';
 
@@ -40,7 +40,7 @@ export function* parseTcx(bytes: Uint8Array): Parsing<Activity[]> {
       if (!point) {
         if (name === 'notes') activity.titles.add(text);
         else if (name === 'activity') {
-          if (activity.samples.length > 0 || activity.hasUntimedFixes) activities.push(activity);
+          keepActivity(activities, activity);
           activity = undefined;
         }
       } else if (name === 'trackpoint') {
