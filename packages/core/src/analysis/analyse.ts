@@ -2,6 +2,7 @@ import type { Recording } from '../recording/recording.ts';
 import { displayTrack } from './display-track.ts';
 import { cleanTrack, gpsCoverage } from './gps/clean-track.ts';
 import { cleanPulse, heartRateIn } from './heart-rate.ts';
+import { isLandSport } from './land-sports.ts';
 import { outlineOf } from './outline.ts';
 import { tilePhases } from './phases.ts';
 import { pumpHzAt } from './pump-frequency.ts';
@@ -26,19 +27,22 @@ export function analyse(
   const track = cleanTrack(recording, thresholds);
   const wrist = orderWrist(recording.accel, session);
   const pulse = cleanPulse(recording, session);
-  const evidence = { session, track, wrist, sport: recording.sport, thresholds };
+  const onLand = isLandSport(recording.sport) && wrist.covered.length === 0;
+  const evidence = { session, track, wrist, onLand, thresholds };
 
   const stretches = applyOverrides(findStretches(evidence), overrides);
   const counted = stretches.filter(({ rejection }) => rejection === null);
   const failedStartTimes = findFailedStarts(evidence, stretches);
 
   const runs = counted.map((run) => summariseRun(track, pulse, run));
+  const figures = summariseRuns(runs);
   const strokesMeasured = counted.length > 0 ? counted.some((run) => run.strokes) : wrist.covered.length > 0;
   const analysis: Analysis = {
     version: ANALYSIS_VERSION,
-    totalDistM: track.lengthM,
+    // The wrist can carry runs through gaps, across which the track knows only the straight line.
+    totalDistM: Math.max(track.lengthM, figures.foilDistM),
     totalTimeS: lengthMs(session) / 1000,
-    ...summariseRuns(runs),
+    ...figures,
     ...summariseStrokes(track, counted, strokesMeasured),
     ...heartRateIn(pulse, session),
     powerW: null,

@@ -7,8 +7,8 @@ import type { Stretch } from './runs/stretch.ts';
 import type { Track } from './schema.ts';
 import { holds } from './spans.ts';
 
-/** Six decimals of a degree are 11 cm. */
-const POSITION_DECIMALS = 6;
+/** A millionth of a degree is 11 cm. */
+const STEPS_PER_DEGREE = 1e6;
 
 /** The cleaned track as the map and the chart draw it. */
 export function displayTrack({ fixes, speedMs, legs }: CleanTrack, runs: Stretch[], pulse: Pulse[]): Track {
@@ -22,9 +22,9 @@ export function displayTrack({ fixes, speedMs, legs }: CleanTrack, runs: Stretch
   }
   return {
     t: fixes.map(({ t }) => t),
-    lat: fixes.map(({ lat }) => rounded(lat, POSITION_DECIMALS)),
-    lon: fixes.map(({ lon }) => rounded(lon, POSITION_DECIMALS)),
-    speedMs: fixes.map((_, i) => rounded(speedMs[i], 2)),
+    lat: fixes.map(({ lat }) => rounded(lat, STEPS_PER_DEGREE)),
+    lon: fixes.map(({ lon }) => rounded(lon, STEPS_PER_DEGREE)),
+    speedMs: fixes.map((_, i) => rounded(speedMs[i], 100)),
     hr: fixes.map(({ t }) => bpmAt(pulse, t)),
     pumpHz: fixes.map(({ t }) => pumpHzAt(runs, t)),
     breaks,

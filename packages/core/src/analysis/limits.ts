@@ -13,3 +13,6 @@ export const MAX_JITTER_SPEED_MS = speedMsFrom('kmh', 11);
 
 /** A foil that is not pumped has stalled by then. */
 export const MAX_GLIDE_MS = 12_000;
+
+/** The wrist alone can carry a run this far without a fix. */
+export const MAX_BLIND_MS = 60_000;

@@ -2,7 +2,8 @@ export const sum = (values: number[]): number => values.reduce((total, value) =>
 
 export const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
 
-export const rounded = (value: number, decimals: number): number => Math.round(value * 10 ** decimals) / 10 ** decimals;
+/** To the nearest multiple of 1 / `per`. */
+export const rounded = (value: number, per: number): number => Math.round(value * per) / per;
 
 /** Null where there is nothing to divide by. */
 export const ratio = (amount: number, per: number): number | null => (per > 0 ? amount / per : null);
@@ -11,10 +12,9 @@ export const ratio = (amount: number, per: number): number | null => (per > 0 ? 
 export const largest = (values: (number | null)[]): number | null =>
   values.reduce((best, value) => (best === null || (value !== null && value > best) ? value : best), null);
 
-/** Of at least one value. */
-export function median(values: ArrayLike<number>): number {
-  const sorted = Float64Array.from(values).sort();
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+/** Of at least one value. A share of 0.5 gives the median. */
+export function quantile(values: ArrayLike<number>, share: number): number {
+  return new Float64Array(values).sort()[Math.floor(share * (values.length - 1) + 0.5)];
 }
 
 /** The index of the first item that passes, in a list where all later ones pass too. Its length if none does. */

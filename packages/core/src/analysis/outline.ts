@@ -1,5 +1,6 @@
 import { type Offset, offsetFrom } from '../geo.ts';
 import type { Span } from '../recording/recording.ts';
+import { firstIndex } from './numbers.ts';
 import type { Track } from './schema.ts';
 
 const BOX = 100;
@@ -14,8 +15,8 @@ export function outlineOf(track: Pick<Track, 't' | 'lat' | 'lon'>, runs: Span[])
   const ranges = [...spans]
     .sort((a, b) => b.endT - b.startT - (a.endT - a.startT))
     .slice(0, MAX_LINES)
-    .map(({ startT, endT }) => [track.t.findIndex((t) => t >= startT), track.t.findLastIndex((t) => t <= endT)])
-    .filter(([first, last]) => first >= 0 && last > first);
+    .map(({ startT, endT }) => [firstIndex(track.t, (t) => t >= startT), firstIndex(track.t, (t) => t > endT) - 1])
+    .filter(([first, last]) => last > first);
   const fixCount = ranges.reduce((sum, [first, last]) => sum + last - first, 0);
   const at = (i: number) => ({ lat: track.lat[i], lon: track.lon[i] });
   const lines = ranges.map(([first, last]) => {

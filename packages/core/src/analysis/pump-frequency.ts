@@ -1,26 +1,28 @@
-import { clamp, firstIndex, rounded } from './numbers.ts';
+import { firstIndex, rounded } from './numbers.ts';
 import type { Stretch } from './runs/stretch.ts';
-import { intersection, lengthMs } from './spans.ts';
 
 const WINDOW_MS = 10_000;
 
 /** Pumps per second over the 10 s around `t`, as far as the run and its acceleration reach. Null off the foil. */
 export function pumpHzAt(runs: Stretch[], t: number): number | null {
-  const strokes = runs[firstIndex(runs, ({ endT }) => endT >= t)]?.strokes;
-  const piece = strokes?.covered[firstIndex(strokes.covered, ({ endT }) => endT >= t)];
-  if (!strokes || !piece || piece.startT > t) return null;
-  const { pumpTimes, periodMs } = strokes;
+  const run = runs[firstIndex(runs, ({ endT }) => endT >= t)];
+  if (!run?.strokes || t < run.startT) return null;
+  const { covered, pumpTimes, periodMs } = run.strokes;
+  const piece = covered[firstIndex(covered, ({ endT }) => endT >= t)];
+  if (!piece || t < piece.startT) return null;
   if (periodMs === null) return 0;
-  // A stroke that the window cuts counts in part. Whole peaks would make the colour flicker in steps of 0.1 Hz.
-  const pumpsUntil = (untilT: number) => {
-    let i = firstIndex(pumpTimes, (pumpT) => pumpT > untilT - periodMs / 2);
-    let count = i;
-    for (; pumpTimes[i] < untilT + periodMs / 2; i++) count += clamp((untilT - pumpTimes[i]) / periodMs + 0.5, 0, 1);
-    return count;
-  };
-  const window = intersection(piece, { startT: t - WINDOW_MS / 2, endT: t + WINDOW_MS / 2 });
-  return rounded(
-    (1000 * (pumpsUntil(window.endT) - pumpsUntil(window.startT))) / Math.max(periodMs, lengthMs(window)),
-    2,
-  );
+  const startT = Math.max(piece.startT, t - WINDOW_MS / 2);
+  const endT = Math.min(piece.endT, t + WINDOW_MS / 2);
+  const pumps = pumpsUntil(pumpTimes, periodMs, endT) - pumpsUntil(pumpTimes, periodMs, startT);
+  return rounded((1000 * pumps) / Math.max(periodMs, endT - startT), 100);
+}
+
+/** A stroke that is under way counts in part. Whole peaks would make the frequency flicker in steps of 0.1 Hz. */
+function pumpsUntil(pumpTimes: number[], periodMs: number, t: number): number {
+  let next = firstIndex(pumpTimes, (pumpT) => pumpT > t - periodMs / 2);
+  let count = next;
+  for (; next < pumpTimes.length && pumpTimes[next] < t + periodMs / 2; next++) {
+    count += (t - pumpTimes[next]) / periodMs + 0.5;
+  }
+  return count;
 }

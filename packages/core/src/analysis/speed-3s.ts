@@ -1,4 +1,4 @@
-const WINDOW_MS = 3000;
+export const SPEED_WINDOW_MS = 3000;
 
 /** Speeds over time, as columns of equal length in order of time. */
 export interface SpeedSeries {
@@ -10,6 +10,6 @@ export interface SpeedSeries {
 export function speed3sAt({ t, speedMs }: SpeedSeries, index: number): number {
   let sum = 0;
   let first = index;
-  for (; first >= 0 && t[index] - t[first] < WINDOW_MS; first--) sum += speedMs[first];
+  for (; first >= 0 && t[index] - t[first] < SPEED_WINDOW_MS; first--) sum += speedMs[first];
   return sum / (index - first);
 }

@@ -1,20 +1,28 @@
 import type { CleanTrack } from './gps/clean-track.ts';
 import { heartRateIn, type Pulse } from './heart-rate.ts';
+import { MAX_FOIL_SPEED_MS } from './limits.ts';
 import { largest, ratio, sum } from './numbers.ts';
+import { MAX_GAP_MS } from './run-rule.ts';
 import { isFoilStep } from './runs/steady-core.ts';
 import type { Stretch } from './runs/stretch.ts';
 import type { Run } from './schema.ts';
 import { lengthMs, totalMs } from './spans.ts';
-import { speed3sAt } from './speed-3s.ts';
+import { SPEED_WINDOW_MS, speed3sAt } from './speed-3s.ts';
 
 /** Two pumps further apart than this many periods have a rest between them, which is no part of the cadence. */
 const MAX_STROKE_PERIODS = 1.6;
 
-/** Between fixes the speed changes evenly, and beyond the outer ones it stays. */
-export function measureStretch({ t, speedMs }: CleanTrack, stretch: Stretch): { distM: number; avgSpeedMs: number } {
+/** The track's own distance, but at the speed of the nearest fixes wherever the stretch goes on without any. */
+export function measureStretch(
+  { t, speedMs, travelledM }: CleanTrack,
+  stretch: Stretch,
+): { distM: number; avgSpeedMs: number } {
   const { first, last } = stretch.fixes;
   let distM = (speedMs[first] * (t[first] - stretch.startT) + speedMs[last] * (stretch.endT - t[last])) / 1000;
-  for (let i = first + 1; i <= last; i++) distM += ((speedMs[i - 1] + speedMs[i]) * (t[i] - t[i - 1])) / 2000;
+  for (let i = first + 1; i <= last; i++) {
+    const stepMs = t[i] - t[i - 1];
+    distM += stepMs > MAX_GAP_MS ? ((speedMs[i - 1] + speedMs[i]) * stepMs) / 2000 : travelledM[i] - travelledM[i - 1];
+  }
   return { distM, avgSpeedMs: ratio(1000 * distM, lengthMs(stretch)) ?? 0 };
 }
 
@@ -34,19 +42,18 @@ export function summariseRun(track: CleanTrack, pulse: Pulse[], run: Stretch): R
   };
 }
 
-/** Doubtful fixes set no record, unless the rider vouches for the run. */
+/** Doubtful fixes set no record, unless the rider vouches for the run. Neither speed is below the run's average. */
 function topSpeeds(track: CleanTrack, { fixes, forced }: Stretch, avgSpeedMs: number) {
   let maxSpeedMs = avgSpeedMs;
   let max3sSpeedMs = avgSpeedMs;
-  let doubtedT = -Infinity;
+  let trustedAfterT = track.t[fixes.first] - track.intervalMs;
   for (let i = fixes.first; i <= fixes.last; i++) {
-    if (!forced && !isFoilStep(track, fixes, Math.max(i, Math.min(fixes.first + 1, fixes.last)))) {
-      doubtedT = track.t[i];
-      continue;
+    if (forced || (i === fixes.first ? track.speedMs[i] <= MAX_FOIL_SPEED_MS : isFoilStep(track, fixes, i))) {
+      maxSpeedMs = Math.max(maxSpeedMs, track.speedMs[i]);
+      if (track.t[i] - trustedAfterT >= SPEED_WINDOW_MS) max3sSpeedMs = Math.max(max3sSpeedMs, speed3sAt(track, i));
+    } else {
+      trustedAfterT = track.t[i];
     }
-    maxSpeedMs = Math.max(maxSpeedMs, track.speedMs[i]);
-    if (Math.min(track.t[i] - doubtedT, track.t[i] - track.t[fixes.first] + 1000) >= 3000)
-      max3sSpeedMs = Math.max(max3sSpeedMs, speed3sAt(track, i));
   }
   return { maxSpeedMs, max3sSpeedMs };
 }

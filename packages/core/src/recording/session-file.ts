@@ -17,6 +17,8 @@ const WORD_BYTES = 4;
 const HEADER_OFFSET = 8;
 const BLOCK_HEAD_BYTES = 8;
 const SAMPLE_BYTES = 6;
+/** Five a second for the longest recording. Each costs far more memory than its 8 bytes in the file. */
+const MAX_BLOCKS = MAX_RECORDING_MS / 200;
 
 const checksum = (bytes: Uint8Array) => CRC32.buf(bytes.subarray(0, -WORD_BYTES)) >>> 0;
 const damaged = (why: string) => new FileError('file_damaged', `The session file is damaged: ${why}.`);
@@ -78,17 +80,29 @@ function readHeader(json: Uint8Array): Header {
   return header;
 }
 
-function readBlocks(view: DataView, offset: number): AccelBlock[] {
+/** The blocks share one copy of the bytes, in which their samples are aligned. */
+function readBlocks(file: DataView, offset: number): AccelBlock[] {
+  const count = file.getUint32(offset, true);
+  const view = new DataView(
+    file.buffer.slice(file.byteOffset + offset + WORD_BYTES, file.byteOffset + file.byteLength),
+  );
+  if (count * BLOCK_HEAD_BYTES > view.byteLength) throw damaged('its acceleration is cut off');
+  if (count > MAX_BLOCKS)
+    throw new FileError('file_too_large', 'The session file has too many blocks of acceleration.');
   const blocks: AccelBlock[] = [];
-  let at = offset + WORD_BYTES;
-  for (let left = view.getUint32(offset, true); left > 0; left--) {
+  let at = 0;
+  while (blocks.length < count) {
     const start = at + BLOCK_HEAD_BYTES;
-    const end = start > view.byteLength ? start : start + view.getUint16(at + 6, true) * SAMPLE_BYTES;
+    const sampleCount = start > view.byteLength ? 0 : view.getUint16(at + 6, true);
+    const end = start + sampleCount * SAMPLE_BYTES;
     if (end > view.byteLength) throw damaged('its acceleration is cut off');
     const rateHz = view.getUint16(at + 4, true);
     if (rateHz === 0) throw damaged('a block of acceleration has no rate');
-    const samplesMg = new Int16Array(view.buffer.slice(view.byteOffset + start, view.byteOffset + end));
-    blocks.push({ tStart: view.getUint32(at, true), rateHz, samplesMg });
+    blocks.push({
+      tStart: view.getUint32(at, true),
+      rateHz,
+      samplesMg: new Int16Array(view.buffer, start, 3 * sampleCount),
+    });
     at = end;
   }
   if (at !== view.byteLength) throw damaged('it has bytes after its last block');

@@ -1,10 +1,10 @@
 import type { Header, Span, TrackPoint } from '../../recording/recording.ts';
-import { clamp, firstIndex, median } from '../numbers.ts';
+import { clamp, firstIndex, quantile } from '../numbers.ts';
 import { type FixRange, MAX_GAP_MS } from '../run-rule.ts';
 import { clipped, lengthMs, merged, sessionSpan, totalMs } from '../spans.ts';
 import type { Thresholds } from '../thresholds.ts';
 import { chordM, layOutPath, type Path } from './path.ts';
-import { measureSpeeds, type Speeds } from './speeds.ts';
+import { measureSpeeds, Source, SPARSE_STEP_MS, type Speeds } from './speeds.ts';
 import { usableFixes } from './usable-fixes.ts';
 
 /** A step of more than this many usual intervals is a gap. */
@@ -28,22 +28,35 @@ export function cleanTrack(header: Header, thresholds: Thresholds): CleanTrack {
   const fixes = usableFixes(header.points, session, thresholds);
   const path = layOutPath(fixes, pauses);
   const speeds = measureSpeeds(fixes, path);
-  const stepsMs = path.t.subarray(1).map((t, before) => t - path.t[before]);
-  const intervalMs = stepsMs.length > 0 ? Math.min(median(stepsMs), MAX_GAP_MS) : 0;
-  const gapMs = Math.min(GAP_INTERVALS * intervalMs, MAX_GAP_MS);
+  const { intervalMs, gapMs } = measurePace(path);
   const travelledM = measureTravel(path, speeds);
   return { ...path, ...speeds, fixes, travelledM, lengthM: travelledM.at(-1) ?? 0, intervalMs, gapMs, pauses };
 }
 
-/** Speed times time, since jitter lengthens a sum of steps. Across a long gap only the straight line is known. */
-function measureTravel(path: Path, { speedMs }: Speeds): Float64Array {
+function measurePace({ t }: Path): Pick<CleanTrack, 'intervalMs' | 'gapMs'> {
+  if (t.length < 2) return { intervalMs: 0, gapMs: 0 };
+  const stepsMs = t.subarray(1).map((nextT, i) => nextT - t[i]);
+  const intervalMs = Math.min(quantile(stepsMs, 0.5), MAX_GAP_MS);
+  // Watches that save space write a point only when something changes, so long steps are ordinary for them.
+  return {
+    intervalMs,
+    gapMs: clamp(1.5 * quantile(stepsMs, 0.9), Math.min(GAP_INTERVALS * intervalMs, MAX_GAP_MS), MAX_GAP_MS),
+  };
+}
+
+/** Speed times time, since jitter lengthens a sum of steps. Over a long step without speeds, the straight line. */
+function measureTravel(path: Path, { speedMs, source }: Speeds): Float64Array {
   const travelledM = new Float64Array(path.t.length);
   let totalM = 0;
   for (const { first, last } of path.legs) {
     travelledM[first] = totalM;
     for (let i = first + 1; i <= last; i++) {
       const stepMs = path.t[i] - path.t[i - 1];
-      totalM += stepMs > MAX_GAP_MS ? chordM(path, i - 1, i) : ((speedMs[i - 1] + speedMs[i]) * stepMs) / 2000;
+      const byPositions = Math.max(source[i - 1], source[i]) >= Source.positions;
+      totalM +=
+        stepMs > (byPositions ? SPARSE_STEP_MS : MAX_GAP_MS)
+          ? chordM(path, i - 1, i)
+          : ((speedMs[i - 1] + speedMs[i]) * stepMs) / 2000;
       travelledM[i] = totalM;
     }
   }

@@ -17,7 +17,7 @@ export function layOutPath(fixes: TrackPoint[], pauses: Span[]): Path {
   const [t, eastM, northM] = [0, 1, 2].map(() => new Float64Array(fixes.length));
   const path: Path = { t, eastM, northM, legs: [] };
   for (let i = 0; i < fixes.length; i++) {
-    t[i] = fixes[i].t;
+    t[i] = Math.round(fixes[i].t);
     if (i > 0) {
       const step = offsetFrom(fixes[i - 1], fixes[i]);
       eastM[i] = eastM[i - 1] + step.eastM;

@@ -1,4 +1,5 @@
 import type { TrackPoint } from '../../recording/recording.ts';
+import { sum } from '../numbers.ts';
 import type { FixRange } from '../run-rule.ts';
 import { chordSpeedMs, type Path, swerveAt } from './path.ts';
 
@@ -9,13 +10,17 @@ const MAX_SWERVE_MS2 = 5;
 /** Speed bursts last up to 6 s. Holes up to this length are filled from the speeds on both sides. */
 const MAX_BRIDGE_MS = 8000;
 /** Steps longer than this average their noise out by themselves. */
-const SPARSE_STEP_MS = 2500;
+export const SPARSE_STEP_MS = 2500;
 
+/** A chord that beats the steps around it by this factor has a leap in it. */
+const LEAP_FACTOR = 1.15;
+
+/** Where a speed comes from, best first. A bridged one lies between two of the receiver's. */
 export const Source = { receiver: 0, bridged: 1, positions: 2, erraticPositions: 3 } as const;
 
 export interface Speeds {
   speedMs: Float64Array;
-  /** Where each speed comes from, as a `Source`. */
+  /** A `Source` for each speed. */
   source: Uint8Array;
 }
 
@@ -40,8 +45,7 @@ function takeReceiverSpeeds({ speedMs, source }: Speeds, fixes: TrackPoint[], pa
   for (let i = leg.first; i <= leg.last; i++) {
     const reportedMs = fixes[i].speedMs;
     if (reportedMs === null || reportedMs < 0) continue;
-    if (reportedMs > believedMs + MAX_GAIN_MS && reportedMs > 1.1 * positionSpeedMs(path, leg, i) + MAX_GAIN_MS)
-      continue;
+    if (reportedMs > believedMs + MAX_GAIN_MS && reportedMs > positionSpeedMs(path, leg, i) + MAX_GAIN_MS) continue;
     speedMs[i] = believedMs = reportedMs;
     source[i] = Source.receiver;
   }
@@ -61,17 +65,20 @@ function takePositionSpeeds({ speedMs, source }: Speeds, path: Path, leg: FixRan
   }
 }
 
-/** The lesser of two estimates: the chord past the fix cancels jitter, and the median of four steps ignores a leap. */
+/** The chord past the fix, which cancels jitter, unless the median of the four steps around it shows it to be a leap. */
 function positionSpeedMs(path: Path, { first, last }: FixRange, i: number): number {
   const from = Math.max(first, i - 1);
   const to = Math.min(last, i + 1);
+  if (i === first || i === last) return chordSpeedMs(path, from, to);
+  const before = chordSpeedMs(path, from, i);
+  const after = chordSpeedMs(path, i, to);
+  // A chord this long would cut corners.
+  if (path.t[to] - path.t[from] > 2 * SPARSE_STEP_MS) return (before + after) / 2;
   const pastMs = chordSpeedMs(path, from, to);
-  if (i - 2 < first || i + 2 > last || path.t[to] - path.t[from] > 2 * SPARSE_STEP_MS) return pastMs;
-  const a = chordSpeedMs(path, i - 2, i - 1);
-  const b = chordSpeedMs(path, i - 1, i);
-  const c = chordSpeedMs(path, i, i + 1);
-  const d = chordSpeedMs(path, i + 1, i + 2);
-  return Math.min(pastMs, (a + b + c + d - Math.min(a, b, c, d) - Math.max(a, b, c, d)) / 2);
+  if (from === first || to === last) return pastMs;
+  const steps = [chordSpeedMs(path, from - 1, from), before, after, chordSpeedMs(path, to, to + 1)];
+  const medianMs = (sum(steps) - Math.min(...steps) - Math.max(...steps)) / 2;
+  return pastMs > LEAP_FACTOR * medianMs ? medianMs : pastMs;
 }
 
 function bridgeHoles(speedMs: Float64Array, t: Float64Array, { first, last }: FixRange): void {

@@ -1,67 +1,71 @@
 import { type CleanTrack, fixesIn } from '../gps/clean-track.ts';
 import { chordM } from '../gps/path.ts';
 import { Source } from '../gps/speeds.ts';
-import { holds, merged } from '../spans.ts';
+import { holds, merged, widened } from '../spans.ts';
 import { findImpacts } from '../wrist/impacts.ts';
-import type { Evidence } from './find-stretches.ts';
-import { isLandSport } from './rejection.ts';
-import type { Stretch } from './stretch.ts';
+import type { Evidence, Stretch } from './stretch.ts';
 
 /** A jump, its fall and the climb back take longer than this, so whatever happens within it is one attempt. */
 const ATTEMPT_MS = 10_000;
-/** From the jump until the foil flies or has sunk. */
+/** From the jump until the foil flies or has sunk. A rider stands for at least as long before it. */
 const LAUNCH_MS = 4000;
-/** Below this a rider stands; swimming is 0.5 to 1.2 m/s. */
-const STANDING_MS = 0.5;
-/** The second second of a dock start has about 2 m/s. */
+/** Below this speed a rider stands. */
+const STANDING_SPEED_MS = 0.5;
+/** A dock start has about 2 m/s in its second second, which nobody swims. */
 const LAUNCH_SPEED_MS = 1.7;
 const LAUNCH_DISTANCE_M = 3;
 /** With a blow to the wrist, this much speed shows that it was a jump and not a knock. */
-const MOVED_MS = 1;
+const MOVED_SPEED_MS = 1;
 
 /** The times of the starts that did not become runs: by the wrist where it was recorded, else by the track. */
-export function findFailedStarts({ track, wrist, sport }: Evidence, stretches: Stretch[]): number[] {
-  if (isLandSport(sport) && wrist.covered.length === 0) return [];
+export function findFailedStarts({ track, wrist, onLand }: Evidence, stretches: Stretch[]): number[] {
+  if (onLand) return [];
+  const felt = (t: number) => holds(wrist.covered, { startT: t, endT: t });
+  const jumps = findImpacts(wrist).filter((t) => felt(t) && leavesTheDock(track, t));
+  const launches = findLaunches(track).filter((t) => !felt(t));
   const explained = merged(
-    stretches
-      .filter(({ rejection }) => rejection !== 'gps_drift')
-      .map(({ startT, endT }) => ({ startT: startT - LAUNCH_MS, endT: endT + ATTEMPT_MS })),
+    stretches.filter(({ rejection }) => rejection !== 'gps_drift').map((stretch) => widened(stretch, ATTEMPT_MS)),
   );
-  const jumps = findImpacts(wrist).filter((t) => leavesTheDock(track, t));
-  const launches = findLaunches(track).filter((t) => !holds(wrist.covered, { startT: t, endT: t }));
-  const times: number[] = [];
-  for (const t of [...jumps, ...launches].sort((a, b) => a - b)) {
-    if (t > (times.at(-1) ?? -Infinity) + ATTEMPT_MS && !holds(explained, { startT: t, endT: t })) times.push(t);
-  }
-  return times;
+  return [...jumps, ...launches]
+    .sort((a, b) => a - b)
+    .filter((t, i, times) => i === 0 || t - times[i - 1] > ATTEMPT_MS)
+    .filter((t) => !holds(explained, { startT: t, endT: t }));
 }
 
-/** After a jump the rider moves, or is under water and has no fix. */
+function speedsIn(track: CleanTrack, startT: number, endT: number): Float64Array {
+  const { first, last } = fixesIn(track, { startT, endT });
+  return track.speedMs.subarray(first, last + 1);
+}
+
+/** Before a jump the rider stands. After it they move, or are under water and have no fix. */
 function leavesTheDock(track: CleanTrack, t: number): boolean {
-  const before = fixesIn(track, { startT: t - ATTEMPT_MS, endT: t });
-  if (before.last < before.first) return false;
-  const { first, last } = fixesIn(track, { startT: t - 1000, endT: t + LAUNCH_MS });
-  const lostFix = (last - first + 1) * track.intervalMs < LAUNCH_MS;
-  return lostFix || track.speedMs.subarray(first, last + 1).some((speedMs) => speedMs >= MOVED_MS);
+  const stood = speedsIn(track, t - Math.max(ATTEMPT_MS, track.gapMs), t).some((speedMs) => speedMs < MOVED_SPEED_MS);
+  const after = speedsIn(track, t, t + LAUNCH_MS);
+  const lostFix = after.length < Math.floor(LAUNCH_MS / track.intervalMs);
+  return stood && (lostFix || after.length === 0 || after.some((speedMs) => speedMs >= MOVED_SPEED_MS));
 }
 
 /** The moments at which a rider who has stood for a while shoots off. */
 function findLaunches(track: CleanTrack): number[] {
-  const { t, speedMs, source, gapMs } = track;
+  const { t, speedMs, gapMs } = track;
   const times: number[] = [];
   let standingSinceT = Infinity;
   for (let i = 1; i < t.length; i++) {
-    const standing = speedMs[i] < STANDING_MS && source[i] !== Source.erraticPositions;
-    if (!standing && t[i - 1] - standingSinceT >= LAUNCH_MS) {
-      const { last } = fixesIn(track, { startT: t[i], endT: t[i] + LAUNCH_MS });
-      const fast = speedMs
-        .subarray(i, last + 1)
-        .some((speed, n) => speed >= LAUNCH_SPEED_MS && source[i + n] !== Source.erraticPositions);
-      if (fast && t[i] - t[i - 1] <= gapMs && chordM(track, i - 1, last) >= LAUNCH_DISTANCE_M)
-        times.push(Math.round(t[i]));
+    if (t[i] - t[i - 1] > gapMs) standingSinceT = Infinity;
+    if (speedMs[i] < STANDING_SPEED_MS) {
+      standingSinceT = Math.min(standingSinceT, t[i]);
+    } else {
+      if (t[i - 1] - standingSinceT >= LAUNCH_MS && shootsOff(track, i)) times.push(t[i]);
+      standingSinceT = Infinity;
     }
-    if (!standing) standingSinceT = Infinity;
-    else if (standingSinceT === Infinity || t[i] - t[i - 1] > gapMs) standingSinceT = t[i];
   }
   return times;
+}
+
+function shootsOff(track: CleanTrack, first: number): boolean {
+  const { last } = fixesIn(track, { startT: track.t[first], endT: track.t[first] + LAUNCH_MS });
+  const reachesSpeed = track.speedMs
+    .subarray(first, last + 1)
+    .some((speedMs, n) => speedMs >= LAUNCH_SPEED_MS && track.source[first + n] !== Source.erraticPositions);
+  return reachesSpeed && chordM(track, first - 1, last) >= LAUNCH_DISTANCE_M;
 }

@@ -16,14 +16,13 @@ const DOUBT_WEIGHT = 2;
 
 /** Whether the step that leads to fix `i` of a stretch is real travel. */
 export function isSteadyStep(track: CleanTrack, stretch: FixRange, i: number): boolean {
-  const { t, source } = track;
+  const { t, source, speedMs } = track;
   if (source[i] === Source.erraticPositions || source[i - 1] === Source.erraticPositions) return false;
-  const wide = {
-    first: Math.max(stretch.first, i - 1 - HEADWAY_FIXES),
-    last: Math.min(stretch.last, i + HEADWAY_FIXES),
-  };
-  const around = t[wide.last] - t[wide.first] > HEADWAY_MS ? { first: i - 1, last: i } : wide;
-  return chordSpeedMs(track, around.first, around.last) >= MIN_HEADWAY * averageSpeedMs(track, around);
+  const first = Math.max(stretch.first, i - 1 - HEADWAY_FIXES);
+  const last = Math.min(stretch.last, i + HEADWAY_FIXES);
+  if (t[last] - t[first] > HEADWAY_MS)
+    return chordSpeedMs(track, i - 1, i) >= (MIN_HEADWAY * (speedMs[i - 1] + speedMs[i])) / 2;
+  return chordSpeedMs(track, first, last) >= MIN_HEADWAY * averageSpeedMs(track, { first, last });
 }
 
 export const isFoilStep = (track: CleanTrack, stretch: FixRange, i: number): boolean =>

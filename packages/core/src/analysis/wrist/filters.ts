@@ -1,14 +1,13 @@
 /** Second-order Butterworth sections, run forward and then backward so that no peak moves in time. */
 
 interface Biquad {
+  /** In cycles per sample. */
+  cutoff: number;
   b0: number;
   b1: number;
   a1: number;
   a2: number;
 }
-
-/** Each pass starts as if the signal had always been at the mean of this many samples, which avoids a swing at the edge. */
-const SETTLING_SAMPLES = 32;
 
 /** `cutoff` is in cycles per sample. Both of these work in place. */
 export const lowPass = (signal: Float32Array, cutoff: number): void => filter(signal, butterworth(cutoff, 'low'));
@@ -19,6 +18,7 @@ function butterworth(cutoff: number, passes: 'low' | 'high'): Biquad {
   const scale = 1 / (1 + Math.SQRT2 * k + k * k);
   const b0 = passes === 'low' ? k * k * scale : scale;
   return {
+    cutoff,
     b0,
     b1: passes === 'low' ? 2 * b0 : -2 * b0,
     a1: 2 * (k * k - 1) * scale,
@@ -31,8 +31,9 @@ function filter(signal: Float32Array, biquad: Biquad): void {
   pass(signal, biquad, signal.length - 1, -1);
 }
 
-function pass(signal: Float32Array, { b0, b1, a1, a2 }: Biquad, start: number, step: number): void {
-  const settling = Math.min(SETTLING_SAMPLES, signal.length);
+/** Starts as if the signal had always been at the mean of its first half cycle, which avoids a swing at the edge. */
+function pass(signal: Float32Array, { cutoff, b0, b1, a1, a2 }: Biquad, start: number, step: number): void {
+  const settling = Math.min(Math.ceil(0.5 / cutoff), signal.length);
   let level = 0;
   for (let n = 0; n < settling; n++) level += signal[start + n * step] / settling;
   const settled = (level * (2 * b0 + b1)) / (1 + a1 + a2);

@@ -1,6 +1,8 @@
+import type { Span } from '../../recording/recording.ts';
 import { holds } from '../spans.ts';
-import { type Heave, SAMPLE_MS, timeOf } from './heave.ts';
-import type { Rhythm } from './rhythm.ts';
+import { type Heave, timeOf } from './heave.ts';
+import { SAMPLE_MS } from './resample.ts';
+import { findRhythm, type Rhythm } from './rhythm.ts';
 
 /** Of two peaks closer than this many periods, the lower is a harmonic. */
 const MIN_SPACING = 0.6;
@@ -9,22 +11,37 @@ const CLEAR_STRENGTH = 0.35;
 const FAINT_STRENGTH = 0.12;
 /** How far from the beat a stroke may fall, in periods. */
 const BEAT_TOLERANCE = 0.25;
-/** Up to this many strokes in a row may not show at all, if the beat comes out of the silence unbroken. */
-const MAX_HIDDEN_STROKES = 2;
+/** Strokes may not show at all for this long, if the beat comes out of the silence unbroken. */
+const MAX_HIDDEN_MS = 1500;
+/** A peak this much stronger than a stroke is a jump or a fall. */
+const BLOW_STRENGTH = 2;
 
-export interface Pump {
+interface Pump {
   t: number;
   /** 1 is the rider's typical stroke. */
   strength: number;
 }
 
-export const isOnBeat = (a: Pump, b: Pump, { periodMs }: Rhythm): boolean =>
+export interface Pumping {
+  heave: Heave;
+  rhythm: Rhythm;
+  /** In order, and through all of the heave: a run's edges are found from those beyond them. */
+  pumps: Pump[];
+}
+
+/** One pump for each stroke of the rhythm that `span` has. Null if it has none. */
+export function findPumps(heave: Heave, span: Span): Pumping | null {
+  const rhythm = findRhythm(heave, span);
+  if (!rhythm) return null;
+  return { heave, rhythm, pumps: withHiddenStrokes(believable(findPeaks(heave, rhythm), rhythm), heave, rhythm) };
+}
+
+const isOnBeat = (a: Pump, b: Pump, { periodMs }: Rhythm) =>
   Math.abs(Math.abs(b.t - a.t) / periodMs - 1) <= BEAT_TOLERANCE;
 
-/** One pump for each stroke of the rhythm, in order. */
-export function findPumps(heave: Heave, rhythm: Rhythm): Pump[] {
-  return withHiddenStrokes(believable(findPeaks(heave, rhythm), rhythm), heave, rhythm);
-}
+/** Whether pump `to` is an ordinary stroke, one beat from pump `from`. */
+export const carriesOn = ({ pumps, rhythm }: Pumping, from: number, to: number): boolean =>
+  from in pumps && to in pumps && pumps[to].strength < BLOW_STRENGTH && isOnBeat(pumps[from], pumps[to], rhythm);
 
 function findPeaks(heave: Heave, { periodMs, strokeG }: Rhythm): Pump[] {
   const { g } = heave;
@@ -67,7 +84,7 @@ function withHiddenStrokes(pumps: Pump[], { covered }: Heave, { periodMs }: Rhyt
     const periods = (pump.t - startT) / periodMs;
     const strokes = Math.round(periods);
     const hidesStrokes =
-      strokes > 1 && strokes <= MAX_HIDDEN_STROKES + 1 && Math.abs(periods - strokes) <= BEAT_TOLERANCE;
+      strokes > 1 && (strokes - 1) * periodMs <= MAX_HIDDEN_MS && Math.abs(periods - strokes) <= BEAT_TOLERANCE;
     if (hidesStrokes && holds(covered, { startT, endT: pump.t })) {
       for (let n = 1; n < strokes; n++)
         all.push({ t: Math.round(startT + (n * (pump.t - startT)) / strokes), strength: 0 });

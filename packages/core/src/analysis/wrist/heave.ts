@@ -1,18 +1,20 @@
 import type { Span } from '../../recording/recording.ts';
 import { clamp } from '../numbers.ts';
-import { clipped, lengthMs, reachingInto } from '../spans.ts';
+import { clipped, lengthMs, widened } from '../spans.ts';
 import { highPass, lowPass } from './filters.ts';
+import { type Axes, RATE_HZ, resample, SAMPLE_MS } from './resample.ts';
 import type { Wrist } from './wrist.ts';
 
-/** Every watch is brought to one rate, so that what follows does not depend on its own. */
-const RATE_HZ = 25;
-export const SAMPLE_MS = 1000 / RATE_HZ;
 /** The wrist turns more slowly than this, and pumps much faster: what is left below it is gravity. */
 const GRAVITY_HZ = 0.25;
+/** So slow a signal needs only one value for this many samples. */
+const GRAVITY_STRIDE = 4;
 const BAND_LOW_HZ = 0.5;
 const BAND_HIGH_HZ = 3;
 /** Gravity cannot be told from motion in less. */
 const MIN_PIECE_MS = 1000;
+/** The filters need this much signal beyond the part that is read. */
+const MARGIN_MS = 2000;
 
 /** The wrist's acceleration along gravity, in the band of 0.5 to 3 Hz. */
 export interface Heave {
@@ -29,9 +31,10 @@ export const sampleAt = ({ startT, g }: Heave, t: number): number =>
 
 export const timeOf = ({ startT }: Heave, sample: number): number => startT + sample * SAMPLE_MS;
 
-export function measureHeave(wrist: Wrist, window: Span): Heave {
-  const covered = clipped(wrist.covered, window).filter((piece) => lengthMs(piece) >= MIN_PIECE_MS);
-  const startT = covered[0]?.startT ?? window.startT;
+/** For a span and a margin around it. Only fast stretches are worth the work, so the rest of a session is never filtered. */
+export function measureHeave(wrist: Wrist, span: Span): Heave {
+  const covered = clipped(wrist.covered, widened(span, MARGIN_MS)).filter((piece) => lengthMs(piece) >= MIN_PIECE_MS);
+  const startT = covered[0]?.startT ?? span.startT;
   const endT = covered.at(-1)?.endT ?? startT;
   const length = Math.round((endT - startT) / SAMPLE_MS);
   const heave = { startT, g: new Float32Array(length), joltG: new Float32Array(length), covered };
@@ -56,42 +59,31 @@ export function rmsG(heave: Heave, span: Span): number {
   return Math.sqrt(energy / Math.max(1, to - from));
 }
 
-/** The three axes in g. Each value is the mean of the samples nearest to it in time, else the value before. */
-function resample({ blocks }: Wrist, startT: number, length: number): Float32Array[] {
-  const [x, y, z, counts] = [0, 1, 2, 3].map(() => new Float32Array(length));
-  for (const { tStart, rateHz, samplesMg } of reachingInto(blocks, { startT, endT: startT + length * SAMPLE_MS })) {
-    const stride = RATE_HZ / rateHz;
-    const offset = (tStart - startT) / SAMPLE_MS + 0.5;
-    const end = Math.min(samplesMg.length / 3, (length - offset) / stride);
-    for (let sample = Math.max(0, Math.ceil(-offset / stride)); sample < end; sample++) {
-      const i = (offset + sample * stride) | 0;
-      x[i] += samplesMg[3 * sample];
-      y[i] += samplesMg[3 * sample + 1];
-      z[i] += samplesMg[3 * sample + 2];
-      counts[i]++;
+function projectOnGravity(axes: Axes, verticalG: Float32Array): void {
+  const [x, y, z] = axes;
+  const [upX, upY, upZ] = axes.map(gravityAlong);
+  for (let up = 0, i = 0; up < upX.length; up++) {
+    const size = Math.sqrt(upX[up] * upX[up] + upY[up] * upY[up] + upZ[up] * upZ[up]);
+    const scale = size > 0 ? 1 / size : 0;
+    for (const end = Math.min(x.length, i + GRAVITY_STRIDE); i < end; i++) {
+      verticalG[i] = (x[i] * upX[up] + y[i] * upY[up] + z[i] * upZ[up]) * scale;
     }
-  }
-  for (const axis of [x, y, z]) {
-    const first = counts.findIndex((count) => count > 0);
-    let valueG = first < 0 ? 0 : axis[first] / (1000 * counts[first]);
-    for (let i = 0; i < length; i++) {
-      if (counts[i] > 0) valueG = axis[i] / (1000 * counts[i]);
-      axis[i] = valueG;
-    }
-  }
-  return [x, y, z];
-}
-
-function projectOnGravity([x, y, z]: Float32Array[], verticalG: Float32Array): void {
-  const [upX, upY, upZ] = [x, y, z].map((axis) => axis.slice());
-  for (const axis of [upX, upY, upZ]) lowPass(axis, GRAVITY_HZ / RATE_HZ);
-  for (let i = 0; i < verticalG.length; i++) {
-    const size = Math.sqrt(upX[i] * upX[i] + upY[i] * upY[i] + upZ[i] * upZ[i]);
-    verticalG[i] = size > 0 ? (x[i] * upX[i] + y[i] * upY[i] + z[i] * upZ[i]) / size : 0;
   }
 }
 
-function measureJolts([x, y, z]: Float32Array[], joltG: Float32Array): void {
+function gravityAlong(axis: Float32Array): Float32Array {
+  const gravity = new Float32Array(Math.ceil(axis.length / GRAVITY_STRIDE));
+  for (let up = 0, i = 0; up < gravity.length; up++) {
+    const count = Math.min(GRAVITY_STRIDE, axis.length - i);
+    let total = 0;
+    for (const end = i + count; i < end; i++) total += axis[i];
+    gravity[up] = total / count;
+  }
+  lowPass(gravity, (GRAVITY_HZ * GRAVITY_STRIDE) / RATE_HZ);
+  return gravity;
+}
+
+function measureJolts([x, y, z]: Axes, joltG: Float32Array): void {
   for (let i = 1; i < x.length; i++) {
     const dx = x[i] - x[i - 1];
     const dy = y[i] - y[i - 1];

@@ -1,7 +1,8 @@
 import type { Span } from '../../recording/recording.ts';
-import { median } from '../numbers.ts';
+import { quantile } from '../numbers.ts';
 import { clipped, lengthMs } from '../spans.ts';
-import { type Heave, rmsG, SAMPLE_MS, sampleAt } from './heave.ts';
+import { type Heave, rmsG, sampleAt } from './heave.ts';
+import { SAMPLE_MS } from './resample.ts';
 
 /** Long enough for several strokes, short enough to fall between two glides. */
 const WINDOW_MS = 4000;
@@ -12,15 +13,19 @@ const MIN_PERIOD_MS = 385;
 /** The search goes on to the top of the band, so that a faster rhythm is not taken for one of half its rate. */
 const MIN_LAG = Math.floor(300 / SAMPLE_MS);
 const MAX_LAG = Math.ceil(MAX_PERIOD_MS / SAMPLE_MS) + 1;
-/** A rhythm also repeats after two periods, so the shortest lag that comes this close to the best one wins. */
-const NEARLY_BEST = 0.75;
+/**
+ * A rhythm also repeats after two periods, so the shortest lag with this share of the best correlation wins.
+ * One that is too fast for pumping needs more, since it may be a harmonic.
+ */
+const FUNDAMENTAL_SHARE = 0.4;
+const TOO_FAST_SHARE = 0.85;
 /** A window is rhythmic if it correlates this well with itself a period later. */
 const MIN_CORRELATION = 0.4;
 /** A car shakes the wrist by up to 0.04 g RMS, and the gentlest rider by 0.05 g; the band keeps 93% of either. */
 const MIN_RMS_G = 0.042;
-/** Bumps in a road ring for a few seconds, so a rhythm weaker than an ordinary rider's has to last. */
+/** A driver's gesture or a bump in the road rings for a few seconds, so the rhythm has to fill a share of the windows. */
+const MIN_RHYTHMIC_SHARE = { gentle: 0.4, ordinary: 0.1 };
 const ORDINARY_RMS_G = 0.14;
-const MIN_GENTLE_SHARE = 0.4;
 
 /** The rider's own stroke, which every threshold for pumps and glides is scaled by. */
 export interface Rhythm {
@@ -45,8 +50,9 @@ export function findRhythm(heave: Heave, span: Span): Rhythm | null {
     .filter(({ byLag }) => Math.max(byLag[nearest - 1], byLag[nearest], byLag[nearest + 1]) >= MIN_CORRELATION)
     .map(({ rmsG }) => rmsG);
   if (rhythmicRmsG.length === 0) return null;
-  const typicalRmsG = median(rhythmicRmsG);
-  if (typicalRmsG < ORDINARY_RMS_G && rhythmicRmsG.length < MIN_GENTLE_SHARE * windows.length) return null;
+  const typicalRmsG = quantile(rhythmicRmsG, 0.5);
+  const minShare = MIN_RHYTHMIC_SHARE[typicalRmsG < ORDINARY_RMS_G ? 'gentle' : 'ordinary'];
+  if (rhythmicRmsG.length < minShare * windows.length) return null;
   return { periodMs: lag * SAMPLE_MS, strokeG: Math.SQRT2 * typicalRmsG };
 }
 
@@ -57,19 +63,21 @@ function splitIntoWindows(span: Span): Span[] {
   return Array.from({ length: count }, (_, n) => ({ startT: edgeT(n), endT: edgeT(n + 1) }));
 }
 
-/** From -1 to 1 for each lag. Every window weighs the same, so that a jump or a fall cannot outvote the strokes. */
+/** From about -1 to 1 for each lag. Every window weighs the same, so that a jump or a fall cannot outvote the strokes. */
 function autocorrelation(heave: Heave, window: Span): number[] {
-  const g = heave.g.subarray(sampleAt(heave, window.startT), sampleAt(heave, window.endT));
-  const meanProduct = (lag: number) => {
-    const count = g.length - lag;
-    let product = 0;
-    for (let i = 0; i < count; i++) product += g[i] * g[i + lag];
-    return product / count;
-  };
-  const power = meanProduct(0);
+  const from = sampleAt(heave, window.startT);
+  const to = sampleAt(heave, window.endT);
+  const power = meanProduct(heave.g, from, to, 0);
   const byLag: number[] = [];
-  for (let lag = 0; lag <= MAX_LAG; lag++) byLag.push(lag < MIN_LAG ? 0 : meanProduct(lag) / power);
+  for (let lag = 0; lag <= MAX_LAG; lag++) byLag.push(lag < MIN_LAG ? 0 : meanProduct(heave.g, from, to, lag) / power);
   return byLag;
+}
+
+/** Every second sample is enough for a signal that ends at 3 Hz. */
+function meanProduct(g: Float32Array, from: number, to: number, lag: number): number {
+  let total = 0;
+  for (let i = from; i < to - lag; i += 2) total += g[i] * g[i + lag];
+  return total / Math.ceil((to - lag - from) / 2);
 }
 
 /** In samples, with a fraction. */
@@ -79,7 +87,9 @@ function fundamentalLag(byLag: Float64Array): number | null {
     if (byLag[lag] > Math.max(0, byLag[lag - 1]) && byLag[lag] >= byLag[lag + 1]) peaks.push(lag);
   }
   const best = Math.max(...peaks.map((lag) => byLag[lag]));
-  const lag = peaks.find((peak) => byLag[peak] >= NEARLY_BEST * best);
+  const lag = peaks.find(
+    (peak) => byLag[peak] >= best * (peak * SAMPLE_MS < MIN_PERIOD_MS ? TOO_FAST_SHARE : FUNDAMENTAL_SHARE),
+  );
   if (lag === undefined) return null;
   // The top of the parabola through the peak and its neighbours.
   return lag + (byLag[lag - 1] - byLag[lag + 1]) / (2 * (byLag[lag - 1] - 2 * byLag[lag] + byLag[lag + 1]));

@@ -6,10 +6,11 @@ const MIN_RATE_HZ = 8;
 /** Blocks leave slivers between them, because the sensor's clock is off. Longer holes are unknown time. */
 const MAX_SLIVER_MS = 250;
 
-export type TimedBlock = AccelBlock & Span;
+type TimedBlock = AccelBlock & Span;
 
 /** The session's acceleration, in order. */
 export interface Wrist {
+  /** None lies wholly inside another. */
   blocks: TimedBlock[];
   /** The time that has acceleration. */
   covered: Span[];
@@ -17,7 +18,8 @@ export interface Wrist {
 
 export function orderWrist(accel: AccelBlock[], session: Span): Wrist {
   const usable = accel
-    .filter(({ tStart, rateHz, samplesMg }) => rateHz >= MIN_RATE_HZ && samplesMg.length > 0 && tStart < session.endT)
+    // A sensor that does not even feel gravity is off.
+    .filter(({ rateHz, samplesMg }) => rateHz >= MIN_RATE_HZ && samplesMg.some((mg) => mg !== 0))
     .sort((a, b) => a.tStart - b.tStart);
   const blocks: TimedBlock[] = [];
   for (const { tStart, rateHz, samplesMg } of usable) {
