@@ -53,6 +53,12 @@ export async function openForTest(t, created, onError = rethrow) {
   return database;
 }
 
+/** Runs statements on a database from one of the functions above. An embedded one must not be open. */
+export async function runSql(created, statements) {
+  const { jobConnection, close } = await openDatabase({ ...created, onError: rethrow });
+  return (await jobConnection.executeSql(statements).finally(close)).rows;
+}
+
 async function runOnCluster(clusterUrl, statement) {
   const client = new pg.Client(clusterUrl);
   await client.connect();

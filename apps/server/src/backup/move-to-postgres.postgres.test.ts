@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { createEmbeddedDatabase, createPostgresDatabase, rethrow } from '../../test/database.ts';
+import { createEmbeddedDatabase, createPostgresDatabase, rethrow, runSql } from '../../test/database.ts';
 import { eventually } from '../../test/eventually.ts';
 import { startPostgres } from '../../test/postgres.ts';
 import { openDatabase } from '../db/open-database.ts';
@@ -52,9 +52,7 @@ test('moving to PostgreSQL', async (t) => {
     await jobs.stop();
     return fingerprints(database);
   });
-  await using(target, ({ db }) =>
-    db.execute(`${AWKWARD_TABLES}; alter table partners add constraint few check (id < 9)`),
-  );
+  await runSql(target, `${AWKWARD_TABLES}; alter table partners add constraint few check (id < 9)`);
 
   await t.test('leaves nothing behind if it fails', async () => {
     await assert.rejects(move());

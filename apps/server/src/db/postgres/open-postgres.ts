@@ -15,7 +15,7 @@ export async function openPostgres(databaseUrl: string, onError: ReportError): P
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     // A process that freezes inside a transaction must not keep its row locks from the others.
-    idle_in_transaction_session_timeout: 30_000,
+    idle_in_transaction_session_timeout: 20_000,
   };
   await migrateAlone(config, onError);
 

@@ -1,0 +1,77 @@
+import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
+import { signInWithLink } from '@pumpfoil/core/api/auth';
+import { createSignInLink } from '@pumpfoil/core/api/staff';
+import { readSecret } from '../src/secrets.ts';
+import { readSettings } from '../src/settings.ts';
+import { createClient } from './client.ts';
+import { testEnvironment } from './server.ts';
+
+const MAIN = join(import.meta.dirname, '../src/cli/main.ts');
+
+/**
+ * Real `pumpfoil serve` processes on one database from ./database.ts; `env` holds further settings. When the test `t`
+ * ends they are killed and the database is removed.
+ */
+export function createCluster(t, database, env = {}) {
+  const environment = { ...testEnvironment(database), PUMPFOIL_LOG_LEVEL: 'info', ...env };
+  const processes = [];
+  t.after(async () => {
+    await Promise.all(processes.map((server) => server.end('SIGKILL')));
+    if (t.error) for (const { log } of processes) t.diagnostic(log.slice(-10).join('\n'));
+    await database.remove();
+  });
+
+  function launch(role = 'all') {
+    const server = launchServer(role, environment);
+    processes.push(server);
+    return server;
+  }
+
+  return {
+    environment,
+    /** A process that may still be starting. */
+    launch,
+    /** A process that is ready. Unless it is a worker, it has a `url`. */
+    async start(role = 'all') {
+      const server = launch(role);
+      return { ...server, url: await server.ready() };
+    },
+    /** Runs another `pumpfoil` command with the cluster's settings. */
+    run: (...args) => promisify(execFile)(process.execPath, [MAIN, ...args], { env: environment }),
+    /** Signs a new rider in through one process. `at(server)` is that rider's client for any of them. */
+    async signIn({ url }) {
+      const staff = createClient(url, readSecret(readSettings({}, environment), 'staffSecret'));
+      const { code } = await staff.call(createSignInLink, { body: { handle: randomUUID() } });
+      const { token, user } = await createClient(url).call(signInWithLink, { body: { code } });
+      return { token, user, at: (server) => createClient(server.url, token) };
+    },
+  };
+}
+
+function launchServer(role, env) {
+  const child = spawn(process.execPath, [MAIN, 'serve', '--role', role], { env, stdio: ['ignore', 'ignore', 'pipe'] });
+  const exited = once(child, 'close');
+  const log = [];
+  const started = Promise.withResolvers();
+  createInterface(child.stderr).on('line', (line) => {
+    log.push(line);
+    if (line.includes('"msg":"ready"')) started.resolve(/listening at (http[^"]+)/.exec(log.join())?.[1]);
+  });
+  return {
+    log,
+    /** Resolves to `[exit code, signal]`. */
+    exited,
+    ready: () =>
+      Promise.race([started.promise, exited.then(() => Promise.reject(new Error(`It ended:\n${log.join('\n')}`)))]),
+    signal: (name) => child.kill(name),
+    end(signal) {
+      child.kill(signal);
+      return exited;
+    },
+  };
+}
