@@ -1,6 +1,5 @@
 import { signInWithApple, signInWithLink, signOut } from '@pumpfoil/core/api/auth';
 import { createSignInLink } from '@pumpfoil/core/api/staff';
-import { getMe } from '@pumpfoil/core/api/user';
 import { HttpError } from '../http/errors.ts';
 import { localUrl } from '../http/listen.ts';
 import { addressOf, createRateLimit } from '../http/rate-limit.ts';
@@ -9,7 +8,6 @@ import type { Services } from '../services.ts';
 import type { Apple } from './apple.ts';
 import { findAppleRider } from './apple-sign-in.ts';
 import { createLink, redeemLink } from './links.ts';
-import { toUser } from './riders.ts';
 import type { Tokens } from './tokens.ts';
 
 export function authRoutes(
@@ -31,8 +29,6 @@ export function authRoutes(
   );
 
   route(signOut, ({ signInId }) => tokens.signOut(signInId));
-
-  route(getMe, async ({ rider }) => toUser(rider));
 
   route(createSignInLink, ({ body, request }) =>
     createLink(db, settings.publicUrl ?? localUrl(request.server), body.handle),

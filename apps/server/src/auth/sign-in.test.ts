@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { RENEWED_TOKEN_HEADER, signInWithApple, signInWithLink, signOut } from '@pumpfoil/core/api/auth';
 import { createSignInLink } from '@pumpfoil/core/api/staff';
-import { getMe } from '@pumpfoil/core/api/user';
+import { getMe, patchMe } from '@pumpfoil/core/api/user';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { createClient } from '../../test/client.ts';
 import { ride } from '../../test/rides.ts';
@@ -11,7 +11,7 @@ import { readSecret } from '../secrets.ts';
 import { signInLinks } from './tables.ts';
 
 const server = await startTestServer({
-  env: { PUMPFOIL_FAILED_SIGN_INS_PER_MINUTE: '8', PUMPFOIL_TRUST_PROXY: 'loopback' },
+  env: { PUMPFOIL_FAILED_SIGN_INS_PER_MINUTE: '8', PUMPFOIL_TRUST_PROXY: 'loopback', PUMPFOIL_LOG_LEVEL: 'silent' },
 });
 after(() => server.stop());
 
@@ -46,6 +46,17 @@ test('a handle names one account, however it is typed', async () => {
   assert.equal(rider.user.displayName, 'Second');
   assert.deepEqual(await (await server.signIn(' second ')).call(getMe), rider.user);
   assert.notEqual((await server.signIn('third')).user.id, rider.user.id);
+});
+
+test('a rider changes name and units, but never the handle or the badge', async () => {
+  const rider = await server.signIn('fourth');
+  const changed = await rider.call(patchMe, { body: { displayName: ' fifth ', units: 'kn' } });
+  assert.deepEqual(changed, { ...rider.user, displayName: 'fifth', units: 'kn' });
+  for (const body of [{ displayName: ' ' }, { handle: 'fifth' }, { badgeLevel: 3 }]) {
+    await assert.rejects(rider.call(patchMe, { body }), { status: 400 });
+  }
+  assert.deepEqual((await server.signIn('fourth')).user, changed);
+  assert.notEqual((await server.signIn('fifth')).user.id, changed.id);
 });
 
 test("only the staff secret makes links, and it is no rider's token", async () => {
@@ -98,6 +109,7 @@ test('failed sign-ins are limited per address, which only a trusted proxy can re
   const refused = await attempt('192.0.2.99, 192.0.2.1');
   assert.equal((await refused.json()).error.code, 'rate_limited');
   assert.ok(Number(refused.headers.get('retry-after')) > 0);
+  assert.equal((await attempt('192.0.2.1', (await server.link()).code)).status, 429, 'a right guess gains nothing');
   assert.equal((await attempt('192.0.2.2')).status, 401);
 
   await server.restart({ PUMPFOIL_TRUST_PROXY: '', PUMPFOIL_FAILED_SIGN_INS_PER_MINUTE: '1' });

@@ -1,7 +1,8 @@
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from '../account/routes.ts';
 import type { Apple } from '../auth/apple.ts';
 import { createGuards } from '../auth/guards.ts';
 import { authRoutes } from '../auth/routes.ts';
@@ -27,7 +28,7 @@ export async function createApp(services: Services, apple: Apple | undefined): P
 
   const app = Fastify({
     loggerInstance: log,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
     connectionTimeout: STALLED_MS,
     return503OnClosing: false,
@@ -50,6 +51,7 @@ export async function createApp(services: Services, apple: Apple | undefined): P
   const route = createRoute(app, guards);
   configRoutes(route, services);
   authRoutes(route, services, tokens, apple);
+  accountRoutes(route, services);
   sessionRoutes(route, services);
   return app;
 }

@@ -1,7 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/database.ts';
-import { countHit } from '../db/rate-limit-store.ts';
+import { countHit, readHits } from '../db/rate-limit-store.ts';
 import { HttpError } from './errors.ts';
 
 /** One household holds a whole IPv6 network of this size. */
@@ -26,10 +26,12 @@ export function createRateLimit(db: Db, { name, max, windowMs }: { name: string;
       if (current > max) throw tooMany(ttl);
     },
 
-    /** Runs `attempt`, and counts it only if it is refused with 401. */
+    /** Runs `attempt` unless the limit is used up, and counts it only if it is refused with 401. */
     async spendOnRefusal<Result>(key: string, attempt: () => Promise<Result>): Promise<Result> {
+      const { current, ttl } = await readHits(db, `${name} ${key}`);
+      if (current >= max) throw tooMany(ttl);
       return attempt().catch(async (error: unknown) => {
-        if (error instanceof HttpError && error.status === 401) await this.spend(key);
+        if (error instanceof HttpError && error.status === 401) await countHit(db, `${name} ${key}`, windowMs);
         throw error;
       });
     },

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { type FileHandle, open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { FileError } from '@pumpfoil/core/recording/file-error';
 import { MAX_RECORDING_BYTES } from '@pumpfoil/core/recording/recording';
 import type { FastifyRequest } from 'fastify';
@@ -28,14 +27,14 @@ export async function withUploadedFile<Result>(
   try {
     // An open file lives on without its name, and so not even a killed server leaves a recording behind.
     await unlink(path);
-    await receive(request, spool);
-    return await use(() => buffer(spool.createReadStream({ start: 0, highWaterMark: 1 << 20 })));
+    const sizeBytes = await receive(request, spool);
+    return await use(async () => (await spool.read(new Uint8Array(sizeBytes), { position: 0 })).buffer);
   } finally {
     await spool.close();
   }
 }
 
-async function receive(request: FastifyRequest, spool: FileHandle): Promise<void> {
+async function receive(request: FastifyRequest, spool: FileHandle): Promise<number> {
   let sizeBytes = 0;
   try {
     for await (const chunk of fileChunks(request)) {
@@ -43,6 +42,7 @@ async function receive(request: FastifyRequest, spool: FileHandle): Promise<void
       if (sizeBytes > MAX_RECORDING_BYTES) throw tooLarge();
       await spool.appendFile(chunk);
     }
+    return sizeBytes;
   } finally {
     // Whatever is still coming is dropped: many clients read the answer only once they have sent everything.
     request.raw.unpipe().resume();
@@ -51,6 +51,8 @@ async function receive(request: FastifyRequest, spool: FileHandle): Promise<void
 
 /** A body that is malformed or breaks off is the client's fault, whichever error the parser has for it. */
 async function* fileChunks(request: FastifyRequest): AsyncGenerator<Buffer> {
+  // The parser would wait for ever on a request that has already broken off.
+  if (request.raw.destroyed) throw noFile();
   try {
     const part = await request.file({ limits: { fileSize: MAX_RECORDING_BYTES + 1, fields: 10, fieldSize: 1024 } });
     if (part?.fieldname === 'file') return yield* part.file;

@@ -50,6 +50,19 @@ test('uploads wait for a worker; one whose analysis throws fails alone, and Retr
   assert.deepEqual(await read(edited.id), overridden);
 });
 
+test('an analysis that outlasts its time is ended, and the next one runs', async (t) => {
+  const { id } = await rider.addSession(ride().bytes);
+  const reanalyse = () => rider.call(patchSession, { params: { id }, body: { overrides: [] } });
+  const timeout = t.mock.method(AbortSignal, 'timeout', () => {
+    const clock = new AbortController();
+    queueMicrotask(() => clock.abort());
+    return clock.signal;
+  });
+  await assert.rejects(reanalyse(), { status: 422, code: 'analysis_failed' });
+  timeout.mock.restore();
+  assert.equal((await reanalyse()).status, 'analyzed');
+});
+
 test('a new method recomputes in the background, keeping overrides, and the old result where it fails', async () => {
   const [broken, sound] = await Promise.all(
     ['00000000', 'ffffffff'].map((start) =>

@@ -16,6 +16,8 @@ export const POOL_THREADS = Math.min(Math.max(availableParallelism() - 1, 2), 8)
 export const TASK_TIMEOUT_S = 45;
 /** Keeps threads warm through an import, and gives their memory back afterwards. */
 const IDLE_THREAD_MS = 60_000;
+/** Several times what the largest file needs. A task that wants more loses its thread, not the server its memory. */
+const THREAD_HEAP_MB = 1024;
 
 export interface RecordingPool {
   /**
@@ -32,6 +34,7 @@ export function startRecordingPool(): RecordingPool {
     minThreads: 1,
     maxThreads: POOL_THREADS,
     idleTimeout: IDLE_THREAD_MS,
+    resourceLimits: { maxOldGenerationSizeMb: THREAD_HEAP_MB },
   });
   const limit = pLimit(POOL_THREADS);
   const run: RunTask = (name, input) =>

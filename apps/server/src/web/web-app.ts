@@ -7,8 +7,8 @@ import { HttpError } from '../http/errors.ts';
 export const WEB_APP_PATH = '/app/';
 const INDEX = 'index.html';
 
-/** In these folders a file's path holds its hash or version. */
-const IMMUTABLE = /^(_expo|assets|vendor)\//;
+/** In these folders a file's path holds its hash. */
+const IMMUTABLE = /^(_expo|assets)\//;
 
 export async function serveWebApp(app: FastifyInstance, webDir: string): Promise<void> {
   await app.register(fastifyStatic, { root: webDir, serve: false, preCompressed: true });

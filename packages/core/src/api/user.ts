@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint, idSchema } from './endpoint.ts';
+import { typedText } from './text.ts';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 
@@ -19,3 +20,16 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 export const getMe = endpoint({ method: 'GET', path: '/me', summary: 'The signed-in rider', response: userSchema });
+
+const userPatchSchema = z
+  .strictObject({ displayName: typedText().min(1).max(MAX_DISPLAY_NAME_LENGTH), units: unitsSchema })
+  .partial();
+export type UserPatch = z.infer<typeof userPatchSchema>;
+
+export const patchMe = endpoint({
+  method: 'PATCH',
+  path: '/me',
+  summary: "Change the rider's profile",
+  body: userPatchSchema,
+  response: userSchema,
+});
