@@ -6,11 +6,13 @@ const span = { startT: 60_000, endT: 120_000 };
 const laneOf = (values: number[], fromZero = false) => ({
   height: 100,
   fromZero,
-  lines: [{ color: 'black', samples: values.map((value, index) => ({ t: span.startT + index * 30_000, value })) }],
+  lines: [
+    { color: 'black', width: 1, samples: values.map((value, index) => ({ t: span.startT + index * 30_000, value })) },
+  ],
 });
 
 test('a value lies on the grid line that names it, and lanes stack without overlap', () => {
-  const { shapes, valueTicks } = layOutChart(span, [laneOf([0, 10, 19], true), laneOf([120, 150, 170])], []);
+  const { shapes, valueTicks } = layOutChart(span, [laneOf([0, 10, 19], true), laneOf([120, 150, 170])]);
   const [speed, heartRate] = shapes.lines.map(({ points }) => points);
 
   assert.deepEqual(speed[1], { x: 0.5, y: valueTicks.find(({ value }) => value === 10)?.at });
@@ -23,7 +25,7 @@ test('time counts from the start of the span in round steps, and bands outside i
     { startT: 0, endT: 30_000 },
     { startT: 75_000, endT: 90_000 },
   ];
-  const { shapes, timeTicks } = layOutChart(span, [laneOf([1, 2, 3])], [{ spans, color: 'red' }]);
+  const { shapes, timeTicks } = layOutChart(span, [laneOf([1, 2, 3])], { spans, color: 'red' });
 
   assert.deepEqual(
     timeTicks.map(({ value }) => value),
@@ -33,6 +35,6 @@ test('time counts from the start of the span in round steps, and bands outside i
 });
 
 test('a value that never changes still gets an axis', () => {
-  const { shapes } = layOutChart(span, [laneOf([130, 130, 130])], []);
+  const { shapes } = layOutChart(span, [laneOf([130, 130, 130])]);
   assert.ok(shapes.lines[0].points.every(({ y }) => Number.isFinite(y)));
 });

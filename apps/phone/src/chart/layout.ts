@@ -6,7 +6,7 @@ import type { Sample } from './samples.ts';
 export interface Lane {
   height: number;
   fromZero?: boolean;
-  lines: { samples: Sample[]; color: string; filled?: boolean }[];
+  lines: { samples: Sample[]; color: string; width: number; filled?: boolean }[];
   dots?: { samples: Sample[]; color: string };
 }
 
@@ -23,7 +23,7 @@ export type PlotPoint = { x: number; y: number | null };
 export interface Shapes {
   bands: { from: number; to: number; color: string }[];
   /** A line with a `floor` is filled down to it. */
-  lines: { points: PlotPoint[]; color: string; floor: number | null }[];
+  lines: { points: PlotPoint[]; color: string; width: number; floor: number | null }[];
   dots: { points: PlotPoint[]; color: string }[];
 }
 
@@ -31,11 +31,15 @@ export interface PlotProps {
   shapes: Shapes;
   width: number;
   height: number;
+  /** The colour behind the plot. */
+  ground: string;
 }
 
-export const LINE_WIDTH = 1.5;
-export const DOT_RADIUS = 2;
-export const FILL_OPACITY = 0.07;
+export const FILL_OPACITY = 0.16;
+
+/** Crowded dots shrink, to stay apart. */
+export const dotRadiusFor = (count: number, width: number): number =>
+  Math.min(2.2, Math.max(0.8, (0.38 * width) / count));
 
 interface Tick {
   value: number;
@@ -77,17 +81,14 @@ function timeTicks({ startT, endT }: Span): Tick[] {
   return range(0, durationS, stepS).map((value) => ({ value, at: value / durationS }));
 }
 
-export function layOutChart(span: Span, lanes: Lane[], bands: Band[]): ChartLayout {
+const shadesOf = (span: Span, { spans, color }: Band): Shapes['bands'] =>
+  spans
+    .map(({ startT, endT }) => ({ from: shareOf(span, startT), to: shareOf(span, endT), color }))
+    .filter(({ from, to }) => to > 0 && from < 1);
+
+export function layOutChart(span: Span, lanes: Lane[], band?: Band): ChartLayout {
   const height = sum(lanes, (lane) => LANE_GAP + lane.height);
-  const shapes: Shapes = {
-    bands: bands.flatMap(({ spans, color }) =>
-      spans
-        .map(({ startT, endT }) => ({ from: shareOf(span, startT), to: shareOf(span, endT), color }))
-        .filter(({ from, to }) => to > 0 && from < 1),
-    ),
-    lines: [],
-    dots: [],
-  };
+  const shapes: Shapes = { bands: band ? shadesOf(span, band) : [], lines: [], dots: [] };
   const valueTicks: Tick[] = [];
 
   let bottom = 0;
@@ -98,8 +99,8 @@ export function layOutChart(span: Span, lanes: Lane[], bands: Band[]): ChartLayo
     const pointOf = ({ t, value }: Sample) => ({ x: shareOf(span, t), y: value === null ? null : yOf(value) });
 
     valueTicks.push(...values.map((value) => ({ value, at: yOf(value) })));
-    for (const { samples, color, filled } of lane.lines) {
-      shapes.lines.push({ points: samples.map(pointOf), color, floor: filled ? yOf(min) : null });
+    for (const { samples, color, width, filled } of lane.lines) {
+      shapes.lines.push({ points: samples.map(pointOf), color, width, floor: filled ? yOf(min) : null });
     }
     if (lane.dots) shapes.dots.push({ points: lane.dots.samples.map(pointOf), color: lane.dots.color });
   }

@@ -1,7 +1,7 @@
 import { area, line } from 'd3-shape';
 import { Fragment } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { DOT_RADIUS, FILL_OPACITY, LINE_WIDTH, type PlotPoint, type PlotProps } from './layout.ts';
+import { dotRadiusFor, FILL_OPACITY, type PlotPoint, type PlotProps } from './layout.ts';
 
 /** The plot of a browser that has no WebGL, or has not loaded Skia yet. */
 export function SvgPlot({ shapes, width, height }: PlotProps) {
@@ -14,7 +14,7 @@ export function SvgPlot({ shapes, width, height }: PlotProps) {
       {shapes.bands.map(({ from, to, color }) => (
         <Rect key={color + from} x={from * width} width={(to - from) * width} height={height} fill={color} />
       ))}
-      {shapes.lines.map(({ points, color, floor }) => (
+      {shapes.lines.map(({ points, color, width: strokeWidth, floor }) => (
         <Fragment key={color}>
           {floor !== null && (
             <Path
@@ -27,7 +27,7 @@ export function SvgPlot({ shapes, width, height }: PlotProps) {
             d={line(xOf, yOf).defined(measured)(points) ?? ''}
             fill="none"
             stroke={color}
-            strokeWidth={LINE_WIDTH}
+            strokeWidth={strokeWidth}
             strokeLinejoin="round"
             strokeLinecap="round"
           />
@@ -35,7 +35,13 @@ export function SvgPlot({ shapes, width, height }: PlotProps) {
       ))}
       {shapes.dots.flatMap(({ points, color }) =>
         points.map((point) => (
-          <Circle key={color + point.x} cx={xOf(point)} cy={yOf(point)} r={DOT_RADIUS} fill={color} />
+          <Circle
+            key={color + point.x}
+            cx={xOf(point)}
+            cy={yOf(point)}
+            r={dotRadiusFor(points.length, width)}
+            fill={color}
+          />
         )),
       )}
     </Svg>

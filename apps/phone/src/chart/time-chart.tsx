@@ -4,7 +4,7 @@ import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import { useFormat } from '../features/auth/account';
 import { Text } from '../ui/text';
-import { HAIRLINE, makeStyles, space } from '../ui/theme';
+import { HAIRLINE, makeStyles, space, useTheme } from '../ui/theme';
 import { type Band, type Lane, layOutChart, shareOf } from './layout.ts';
 import { Plot } from './plot';
 
@@ -13,7 +13,7 @@ interface TimeChartProps {
   label: string;
   span: Span;
   lanes: Lane[];
-  bands: Band[];
+  band?: Band;
   /** Gets the time under the finger. */
   onScrub?: (t: number) => void;
   /** Drawn over the plot, such as a `ChartCursor`. */
@@ -30,14 +30,12 @@ const MAX_LABEL_SCALE = 1.15;
 const percent = (share: number): DimensionValue => `${share * 100}%`;
 
 /** Lines over time. The axes are ordinary text, so they need no font in Skia and show before it has loaded. */
-export function TimeChart({ label, span, lanes, bands, onScrub, children }: TimeChartProps) {
+export function TimeChart({ label, span, lanes, band, onScrub, children }: TimeChartProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const format = useFormat();
   const [width, setWidth] = useState(0);
-  const { height, shapes, valueTicks, timeTicks } = useMemo(
-    () => layOutChart(span, lanes, bands),
-    [span, lanes, bands],
-  );
+  const { height, shapes, valueTicks, timeTicks } = useMemo(() => layOutChart(span, lanes, band), [span, lanes, band]);
 
   const scrub = ({ x }: { x: number }) => {
     const share = Math.min(1, Math.max(0, x / width));
@@ -65,6 +63,9 @@ export function TimeChart({ label, span, lanes, bands, onScrub, children }: Time
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
           <View style={styles.layer}>
+            {width > 0 && <Plot shapes={shapes} width={width} height={height} ground={colors.ground} />}
+          </View>
+          <View style={styles.layer}>
             {valueTicks.map(({ value, at }) => (
               <View key={at} style={[styles.gridLine, { top: percent(at) }]}>
                 <Text {...tickLabel} align="right" style={styles.valueLabel}>
@@ -77,9 +78,8 @@ export function TimeChart({ label, span, lanes, bands, onScrub, children }: Time
                 {at < 0.96 && format.clock(value)}
               </Text>
             ))}
+            {children}
           </View>
-          <View style={styles.layer}>{width > 0 && <Plot shapes={shapes} width={width} height={height} />}</View>
-          <View style={styles.layer}>{children}</View>
         </View>
       </GestureDetector>
     </View>
@@ -95,7 +95,7 @@ export function ChartCursor({ span, t }: { span: Span; t: number }) {
 const useStyles = makeStyles((colors) => ({
   chart: { paddingLeft: VALUE_AXIS_WIDTH, paddingBottom: LABEL_HEIGHT + space.xs, userSelect: 'none' },
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  gridLine: { position: 'absolute', left: 0, right: 0, height: HAIRLINE, backgroundColor: colors.rule },
+  gridLine: { position: 'absolute', left: 0, right: 0, height: HAIRLINE, backgroundColor: `${colors.muted}33` },
   valueLabel: {
     position: 'absolute',
     left: -VALUE_AXIS_WIDTH - space.sm,

@@ -1,6 +1,7 @@
 import { patchSession } from '@pumpfoil/core/api/sessions';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStored } from '../../../platform/storage';
+import { errorText } from '../../../i18n/errors.ts';
 import { Button } from '../../../ui/button';
 import { FormFailure, useForm } from '../../../ui/form';
 import { TextField } from '../../../ui/text-field';
@@ -21,21 +22,29 @@ export function Note({ session }: { session: OpenedSession }) {
   const form = useForm({
     schema: noteSchema,
     initialValues: { note: draft.get() ?? session.note },
-    async onSubmit(note) {
-      const sent = draft.get();
-      await patch.mutateAsync(note);
-      if (draft.get() === sent) draft.remove();
+    async onSubmit(change) {
+      await patch.mutateAsync(change);
+      if (draft.get()?.trim() === change.note) draft.remove();
       toast({ text: t('noteSaved') });
     },
   });
 
+  // Until the rider types, the field follows the server's note, which may be newer than the local copy's.
+  const [edited, setEdited] = useState(draft.get() !== undefined);
   const field = form.field('note');
-  const text = useStored(draft) ?? session.note;
+  const text = edited ? field.value : session.note;
   const unsaved = text.trim() !== session.note;
-  const type = (typed: string) => {
+
+  function type(typed: string) {
+    setEdited(true);
     field.onChangeText(typed);
-    draft.set(typed);
-  };
+    try {
+      if (typed === session.note) draft.remove();
+      else draft.set(typed);
+    } catch (error) {
+      toast({ text: errorText(error) });
+    }
+  }
 
   return (
     <View style={styles.note}>

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { Section } from '../../../ui/section';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
 import type { RideStats } from '../ride/ride.ts';
 import { FigureList } from './figure-list';
 import { type FigureName, headlineOf } from './figures.ts';
@@ -25,6 +27,11 @@ export function FigureGroups({ stats, underEffort }: { stats: RideStats; underEf
       shown.length > 0 && (
         <Section key={title} title={t(title)}>
           <FigureList values={stats} names={shown} size="value" />
+          {title === 'technique' && stats.pumpCount === null && (
+            <Text variant="caption" color="muted" style={{ paddingTop: space.sm }}>
+              {t('noMotion')}
+            </Text>
+          )}
           {title === 'effort' && underEffort}
         </Section>
       )

@@ -26,6 +26,7 @@ export const t = defineStrings('figures', {
     technique: 'Pumps and glides',
     effort: 'Effort',
     session: 'Whole session',
+    noMotion: 'Pumps and glides need the wrist motion that the watch app records. This recording has none.',
   },
   de: {
     foilDistM: 'Foil-Strecke',
@@ -52,6 +53,7 @@ export const t = defineStrings('figures', {
     technique: 'Pumpen und Gleiten',
     effort: 'Anstrengung',
     session: 'Ganze Session',
+    noMotion: 'Pumps und Gleitphasen brauchen die Armbewegung, die die Watch-App aufzeichnet. Hier fehlt sie.',
   },
   fr: {
     foilDistM: 'Distance en vol',
@@ -78,5 +80,7 @@ export const t = defineStrings('figures', {
     technique: 'Pumps et glisses',
     effort: 'Effort',
     session: 'Toute la session',
+    noMotion:
+      'Pumps et glisses demandent les mouvements du poignet que l’app de la montre enregistre. Ils manquent ici.',
   },
 });

@@ -7,7 +7,6 @@ import {
   type SkTypeface,
   StrokeCap,
 } from '@shopify/react-native-skia';
-import { pairs } from 'd3-array';
 import { FONT_FILES } from '../../../ui/fonts';
 import type { Colors } from '../../../ui/theme';
 import { PICTURE_HEIGHT as HEIGHT, type PictureContent, PICTURE_WIDTH as WIDTH } from './picture-content.ts';
@@ -41,7 +40,11 @@ function writer(canvas: SkCanvas, typeface: SkTypeface) {
   };
 }
 
-function drawRuns(canvas: SkCanvas, { runs, widthM, heightM }: PictureContent, { colors, ramp }: Look): void {
+function drawRuns(
+  canvas: SkCanvas,
+  { segments, runCount, widthM, heightM }: PictureContent,
+  { colors, ramp }: Look,
+): void {
   canvas.drawRect(Skia.XYWHRect(0, MAP.top, WIDTH, MAP.height), paintOf(colors.water));
   const scale = Math.min((WIDTH - 2 * MARGIN) / (widthM || 1), (MAP.height - 2 * MARGIN) / (heightM || 1));
   const left = (WIDTH - widthM * scale) / 2;
@@ -50,9 +53,9 @@ function drawRuns(canvas: SkCanvas, { runs, widthM, heightM }: PictureContent, {
 
   const pen = Skia.Paint();
   pen.setStrokeCap(StrokeCap.Round);
-  pen.setStrokeWidth(Math.max(4, 16 / runs.length ** 0.3));
-  for (const [from, to] of runs.flatMap((run) => pairs(run))) {
-    pen.setColor(Float32Array.from(interpolateColors(to.pace, stops, [...ramp])));
+  pen.setStrokeWidth(Math.max(4, 16 / runCount ** 0.3));
+  for (const { from, to, pace } of segments) {
+    pen.setColor(Float32Array.from(interpolateColors(pace, stops, [...ramp])));
     canvas.drawLine(left + from.x * scale, top + from.y * scale, left + to.x * scale, top + to.y * scale, pen);
   }
 }

@@ -4,9 +4,10 @@ import { extent } from 'd3-array';
 import type { Format, Quantity } from '../../../i18n/format.ts';
 import { headlineOf, quantityOf } from '../figures/figures.ts';
 import { t as figureLabel } from '../figures/strings.ts';
+import { clipTrack } from '../ride/clip-track.ts';
 import { colorScaleOf } from '../ride/color-scale.ts';
 import type { Ride } from '../ride/ride.ts';
-import { fixesIn } from '../ride/track-geometry.ts';
+import { segmentEndsOf } from '../ride/track-geometry.ts';
 import { t } from '../strings.ts';
 
 /** Four by five, which feeds show uncropped. */
@@ -15,13 +16,17 @@ export const PICTURE_HEIGHT = 1350;
 
 export type PicturedSession = Pick<SessionSummary, 'startedAt' | 'timeZone' | 'spotName' | 'simulated'>;
 
+/** In metres from the top left corner of the runs. */
+type Point = { x: number; y: number };
+
 /** All that a shared picture holds: the shape of the runs and a few figures. No position, and no heart rate. */
 export interface PictureContent {
   title: string;
   subtitle: string;
   figures: { label: string; quantity: Quantity }[];
-  /** In metres from the top left corner of the runs. `pace` is the speed's place on the colour scale, 0 to 1. */
-  runs: { x: number; y: number; pace: number }[][];
+  /** `pace` is the speed's place on the colour scale, from 0 to 1. */
+  segments: { from: Point; to: Point; pace: number }[];
+  runCount: number;
   widthM: number;
   heightM: number;
 }
@@ -31,12 +36,13 @@ export function pictureContentOf(
   { stats, runs, track }: Ride,
   format: Format,
 ): PictureContent {
-  const { min, max } = colorScaleOf(track, runs, 'speedMs', true) ?? { min: 0, max: 1 };
-  const positionAt = (index: number) => ({ lat: track.lat[index], lon: track.lon[index] });
-  const fixes = fixesIn(track, runs);
-  const offsetAt = (index: number) => offsetFrom(positionAt(fixes[0]), positionAt(index));
-  const [west = 0, east = 0] = extent(fixes, (index) => offsetAt(index).eastM);
-  const [south = 0, north = 0] = extent(fixes, (index) => offsetAt(index).northM);
+  const onFoil = clipTrack(track, runs);
+  const { min, max } = colorScaleOf(onFoil, 'speedMs', true) ?? { min: 0, max: 1 };
+  const positions = onFoil.lat.map((lat, index) => ({ lat, lon: onFoil.lon[index] }));
+  const offsets = positions.map((position) => offsetFrom(positions[0], position));
+  const [west = 0, east = 0] = extent(offsets, ({ eastM }) => eastM);
+  const [south = 0, north = 0] = extent(offsets, ({ northM }) => northM);
+  const points = offsets.map(({ eastM, northM }) => ({ x: eastM - west, y: north - northM }));
 
   return {
     title: format.date(session.startedAt, session.timeZone),
@@ -45,13 +51,12 @@ export function pictureContentOf(
       const quantity = quantityOf(format, stats, name);
       return quantity ? [{ label: figureLabel(name), quantity }] : [];
     }),
-    runs: runs.map((run) =>
-      fixesIn(track, [run]).map((index) => {
-        const { eastM, northM } = offsetAt(index);
-        const pace = Math.min(1, Math.max(0, (track.speedMs[index] - min) / (max - min)));
-        return { x: eastM - west, y: north - northM, pace };
-      }),
-    ),
+    segments: segmentEndsOf(onFoil).map((index) => ({
+      from: points[index - 1],
+      to: points[index],
+      pace: Math.min(1, Math.max(0, (onFoil.speedMs[index] - min) / (max - min))),
+    })),
+    runCount: runs.length,
     widthM: east - west,
     heightM: north - south,
   };

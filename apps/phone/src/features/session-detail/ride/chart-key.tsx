@@ -5,16 +5,22 @@ import { useFormat } from '../../auth/account';
 import { useDataColors } from './data-colors.ts';
 import { t } from './strings.ts';
 
-export function ChartKey({ heartRate, pumpsAndGlides }: { heartRate: boolean; pumpsAndGlides: boolean }) {
+/** Explains the marks that are there. Map and chart draw pumps and glides alike. */
+export function ChartKey({
+  heartRate,
+  foiling,
+  pumps,
+  glides,
+}: Record<'heartRate' | 'foiling' | 'pumps' | 'glides', boolean>) {
   const colors = useDataColors();
   const { speedUnit } = useFormat();
   return (
     <View style={styles.key}>
       <Entry mark={styles.line} color={colors.speed} label={speedUnit} />
       {heartRate && <Entry mark={styles.line} color={colors.heartRate} label={t('hr')} />}
-      <Entry mark={styles.shade} color={colors.foilingShade} label={t('foiling')} />
-      {pumpsAndGlides && <Entry mark={styles.dot} color={colors.pump} label={t('pump')} />}
-      {pumpsAndGlides && <Entry mark={styles.shade} color={colors.glideShade} label={t('glide')} />}
+      {foiling && <Entry mark={styles.shade} color={colors.foilingShade} label={t('foiling')} />}
+      {pumps && <Entry mark={styles.dot} color={colors.pump} label={t('pump')} />}
+      {glides && <Entry mark={styles.shade} color={colors.glideShade} label={t('glide')} />}
     </View>
   );
 }

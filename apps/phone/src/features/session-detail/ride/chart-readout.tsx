@@ -9,13 +9,18 @@ import { momentAt } from './moment.ts';
 import type { RideTrack } from './ride.ts';
 import { t } from './strings.ts';
 
+const HEIGHT = 48;
+
 /** What was measured under the cursor. It is as tall as its hint, so that the chart stays put under the finger. */
-export function ChartReadout({ track, span }: { track: RideTrack; span: Span }) {
+export function ChartReadout({ title, track, span }: { title: string; track: RideTrack; span: Span }) {
   const format = useFormat();
   const cursor = useCursor(span);
   if (cursor === null) {
     return (
-      <View style={styles.readout}>
+      <View style={styles.hint}>
+        <Text variant="label" heading>
+          {title}
+        </Text>
         <Text variant="caption" color="muted">
           {t('dragHint')}
         </Text>
@@ -45,6 +50,7 @@ export function ChartReadout({ track, span }: { track: RideTrack; span: Span }) 
 }
 
 const styles = StyleSheet.create({
-  readout: { flexDirection: 'row', alignItems: 'center', minHeight: 48, gap: space.xs },
+  hint: { justifyContent: 'center', minHeight: HEIGHT },
+  readout: { flexDirection: 'row', minHeight: HEIGHT, gap: space.xs },
   reading: { flex: 1 },
 });

@@ -1,7 +1,5 @@
-import type { Span } from '@pumpfoil/core/recording/recording';
 import { quantile } from 'd3-array';
 import type { ColorMode, RideTrack } from './ride.ts';
-import { fixesIn } from './track-geometry.ts';
 
 export interface ColorScale {
   min: number;
@@ -27,16 +25,14 @@ export const RAMPS: Record<'light' | 'dark', Record<ColorMode, readonly string[]
 };
 
 /** Take-offs and touchdowns would stretch the scale until all cruising had one colour. */
-const OUTLIER_SHARE = 0.05;
+const QUANTILES = [0.1, 0.97];
 
 /** A narrower scale would paint noise, and its legend would repeat one number. */
 const MIN_RANGE: Record<ColorMode, number> = { speedMs: 1.1, hr: 10, pumpHz: 0.1 };
 
-/** The scale of what was measured within the spans, or null if nothing was. */
-export function colorScaleOf(track: RideTrack, spans: Span[], mode: ColorMode, dark: boolean): ColorScale | null {
-  const values = fixesIn(track, spans).map((index) => track[mode]?.[index]);
-  const low = quantile(values, OUTLIER_SHARE);
-  const high = quantile(values, 1 - OUTLIER_SHARE);
+/** The scale of what was measured along a track, or null if nothing was. */
+export function colorScaleOf(track: RideTrack, mode: ColorMode, dark: boolean): ColorScale | null {
+  const [low, high] = QUANTILES.map((share) => quantile(track[mode] ?? [], share));
   if (low === undefined || high === undefined) return null;
 
   const width = Math.max(high - low, MIN_RANGE[mode]);

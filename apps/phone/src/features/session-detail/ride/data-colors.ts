@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import { useTheme } from '../../../ui/theme';
 
-const GLIDE = { light: '#1592E6', dark: '#4DB8FF' };
+const GLIDE_SHADE = { light: '#1592E64D', dark: '#4DB8FF59' };
 
 /** The colours that map, chart and their key share. Shades carry their opacity as a last pair of hex digits. */
 export function useDataColors() {
   const { colors, dark } = useTheme();
   return useMemo(
     () => ({
-      speed: colors.ink,
-      heartRate: colors.danger,
+      speed: colors.accent,
+      heartRate: colors.ink,
       pump: colors.ink,
-      foilingShade: `${colors.accent}${dark ? '33' : '24'}`,
-      glideShade: `${dark ? GLIDE.dark : GLIDE.light}66`,
+      foilingShade: `${colors.accent}${dark ? '24' : '17'}`,
+      glideShade: dark ? GLIDE_SHADE.dark : GLIDE_SHADE.light,
       offFoil: `${colors.muted}80`,
       withoutValue: colors.muted,
       casing: colors.ground,
@@ -20,3 +20,5 @@ export function useDataColors() {
     [colors, dark],
   );
 }
+
+export type DataColors = ReturnType<typeof useDataColors>;

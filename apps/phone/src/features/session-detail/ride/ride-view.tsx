@@ -10,11 +10,11 @@ import { RejectedList } from '../runs/rejected-list';
 import { RunTable } from '../runs/run-table';
 import { StretchBar } from '../runs/stretch-bar';
 import { StretchFigures } from '../runs/stretch-figures';
+import { wholeSpanOf } from './clip-track.ts';
 import { CursorProvider } from './cursor';
 import { NoRuns } from './no-runs';
 import { contains, hasTrack, type Ride, type RideRun, type Stretch, type Verdicts } from './ride.ts';
 import { RideChart } from './ride-chart';
-import { wholeSpanOf } from './track-geometry.ts';
 import { TrackMap } from './track-map';
 
 interface RideViewProps {

@@ -3,6 +3,8 @@ import { defineStrings } from '../../../i18n/define-strings.ts';
 export const t = defineStrings('ride', {
   en: {
     map: 'Map of the track',
+    enlargeMap: 'Enlarge the map',
+    shrinkMap: 'Shrink the map',
     colorBy: 'Colour the track by',
     speedMs: 'Speed',
     hr: 'Heart rate',
@@ -12,7 +14,7 @@ export const t = defineStrings('ride', {
     noDataFor: '{{measure}}: no data',
     chart: 'Speed and heart rate',
     time: 'Time',
-    dragHint: 'Drag across the chart to follow the track.',
+    dragHint: 'Drag across to follow the track.',
     foiling: 'Foiling',
     pump: 'Pump',
     glide: 'Glide',
@@ -26,6 +28,8 @@ export const t = defineStrings('ride', {
   },
   de: {
     map: 'Karte der Strecke',
+    enlargeMap: 'Karte vergrößern',
+    shrinkMap: 'Karte verkleinern',
     colorBy: 'Strecke einfärben nach',
     speedMs: 'Tempo',
     hr: 'Puls',
@@ -35,7 +39,7 @@ export const t = defineStrings('ride', {
     noDataFor: '{{measure}}: keine Daten',
     chart: 'Tempo und Puls',
     time: 'Zeit',
-    dragHint: 'Zieh über das Diagramm, um der Strecke zu folgen.',
+    dragHint: 'Zieh darüber, um der Strecke zu folgen.',
     foiling: 'Auf dem Foil',
     pump: 'Pump',
     glide: 'Gleiten',
@@ -50,6 +54,8 @@ export const t = defineStrings('ride', {
   },
   fr: {
     map: 'Carte de la trace',
+    enlargeMap: 'Agrandir la carte',
+    shrinkMap: 'Réduire la carte',
     colorBy: 'Colorer la trace selon',
     speedMs: 'Vitesse',
     hr: 'Cardio',
@@ -59,7 +65,7 @@ export const t = defineStrings('ride', {
     noDataFor: '{{measure}} : pas de données',
     chart: 'Vitesse et cardio',
     time: 'Temps',
-    dragHint: 'Glisse sur le graphique pour suivre la trace.',
+    dragHint: 'Glisse dessus pour suivre la trace.',
     foiling: 'En vol',
     pump: 'Pump',
     glide: 'Glisse',

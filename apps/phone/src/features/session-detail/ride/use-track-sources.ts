@@ -1,15 +1,16 @@
 import type { Span } from '@pumpfoil/core/recording/recording';
 import { useMemo } from 'react';
 import { colorBy, type MapSource } from '../../../map/description.ts';
+import { clipTrack } from './clip-track.ts';
 import type { ColorScale } from './color-scale.ts';
 import { useDataColors } from './data-colors.ts';
-import { COLOR_MODES, type ColorMode, glidesOf, pumpsOf, type Ride } from './ride.ts';
-import { linesOf, pointsOf, segmentsOf, wholeSpanOf } from './track-geometry.ts';
+import { COLOR_MODES, type ColorMode, glidesOf, pumpsOf, type Ride, type RideTrack } from './ride.ts';
+import { linesOf, pointsOf, segmentsOf } from './track-geometry.ts';
 
 interface TrackView {
   ride: Ride;
-  /** The spans in colour. */
-  colored: Span[];
+  /** The part of the track that is in colour. */
+  colored: RideTrack;
   /** The stretch whose pumps and glides show. */
   selected: Span | undefined;
   scales: Record<ColorMode, ColorScale | null>;
@@ -23,13 +24,16 @@ const SELECTED_LINE_WIDTH = 8;
 export function useTrackSources({ ride, colored, selected, scales, mode }: TrackView): MapSource[] {
   const colors = useDataColors();
   const { track } = ride;
-  const whole = useMemo(() => linesOf(track, [wholeSpanOf(track)]), [track]);
-  const casing = useMemo(() => linesOf(track, colored), [track, colored]);
-  const segments = useMemo(() => segmentsOf(track, colored), [track, colored]);
-  const glides = useMemo(() => linesOf(ride.track, selected ? glidesOf(ride, selected) : []), [ride, selected]);
+  const whole = useMemo(() => linesOf(track), [track]);
+  const casing = useMemo(() => linesOf(colored), [colored]);
+  const segments = useMemo(() => segmentsOf(colored), [colored]);
+  const glides = useMemo(
+    () => linesOf(clipTrack(ride.track, selected ? glidesOf(ride, selected) : [])),
+    [ride, selected],
+  );
   const pumps = useMemo(() => pointsOf(ride.track, selected ? pumpsOf(ride, selected) : []), [ride, selected]);
 
-  const width = selected ? SELECTED_LINE_WIDTH : lineWidthFor(colored.length);
+  const width = selected ? SELECTED_LINE_WIDTH : lineWidthFor(ride.runs.length);
   return [
     {
       id: 'track',
@@ -55,7 +59,7 @@ export function useTrackSources({ ride, colored, selected, scales, mode }: Track
       id: 'pumps',
       data: pumps,
       layers: [
-        { id: 'pumps', type: 'circle', color: colors.pump, radius: 1.8, strokeColor: colors.casing, strokeWidth: 1 },
+        { id: 'pumps', type: 'circle', color: colors.pump, radius: 1.7, strokeColor: colors.casing, strokeWidth: 0.7 },
       ],
     },
   ];

@@ -1,9 +1,7 @@
 import type { Rejected } from '@pumpfoil/core/analysis/schema';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../ui/button';
-import { IconButton } from '../../../ui/icon-button';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { HAIRLINE, makeStyles, space } from '../../../ui/theme';
@@ -11,6 +9,7 @@ import { Touchable } from '../../../ui/touchable';
 import { useFormat } from '../../auth/account';
 import type { Stretch, Verdicts } from '../ride/ride.ts';
 import { t } from './strings.ts';
+import { VerdictButton } from './verdict-button';
 
 const FIRST_ROWS = 4;
 
@@ -41,14 +40,7 @@ export function RejectedList({ rejected, selected, onSelect, verdicts }: Rejecte
                 {[...figures, t('startsAt', { time })].join(' · ')}
               </Text>
             </Touchable>
-            {verdicts && (
-              <IconButton
-                icon={CirclePlus}
-                label={t('countStretch', { time })}
-                disabled={verdicts.busy}
-                onPress={() => verdicts.overrule(stretch)}
-              />
-            )}
+            {verdicts && <VerdictButton label={t('countStretch', { time })} stretch={stretch} verdicts={verdicts} />}
           </View>
         );
       })}

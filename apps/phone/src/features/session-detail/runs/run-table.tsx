@@ -1,8 +1,6 @@
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../ui/button';
-import { IconButton } from '../../../ui/icon-button';
 import { Pennant } from '../../../ui/pennant';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
@@ -12,6 +10,7 @@ import { useFormat } from '../../auth/account';
 import { bestRunOf, type RideRun, type RideStats, type Stretch, type Verdicts } from '../ride/ride.ts';
 import { runColumns } from './run-columns.ts';
 import { t } from './strings.ts';
+import { VerdictButton } from './verdict-button';
 
 /** A long table starts with this many runs and the best one, so that the figures below stay within reach. */
 const FIRST_ROWS = 12;
@@ -71,15 +70,15 @@ export function RunTable({ runs, stats, selected, onSelect, verdicts }: RunTable
                   {value(run)}
                 </Text>
               ))}
-            </Touchable>
-            {verdicts && (
-              <IconButton
-                icon={CircleMinus}
-                label={t('exclude', { number })}
-                disabled={verdicts.busy}
-                onPress={() => verdicts.overrule(run)}
+              <View
+                style={[
+                  styles.bar,
+                  run === best && styles.bestBar,
+                  { width: `${(100 * run.distM) / (best?.distM || 1)}%` },
+                ]}
               />
-            )}
+            </Touchable>
+            {verdicts && <VerdictButton label={t('exclude', { number })} stretch={run} verdicts={verdicts} />}
           </View>
         );
       })}
@@ -98,4 +97,7 @@ const useStyles = makeStyles((colors) => ({
   run: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: TARGET },
   number: { width: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   cell: { flex: 1 },
+  // Under each run, its distance as a share of the best one's.
+  bar: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: colors.rule },
+  bestBar: { backgroundColor: colors.accent },
 }));
