@@ -22,8 +22,9 @@ export function generateSecrets(dataDir: string): void {
 
 /** Processes that share PostgreSQL share no folder, so their secrets come from the environment. */
 export function readSecret(settings: Settings, name: keyof Secrets): string {
-  if (settings.databaseUrl) {
+  const file = secretsFile(settings.dataDir);
+  if (settings.databaseUrl || !existsSync(file)) {
     return requireSetting(settings, name, 'with DATABASE_URL: 32 or more random characters, the same in every process');
   }
-  return settings[name] ?? secretsSchema.parse(JSON.parse(readFileSync(secretsFile(settings.dataDir), 'utf8')))[name];
+  return settings[name] ?? secretsSchema.parse(JSON.parse(readFileSync(file, 'utf8')))[name];
 }

@@ -20,7 +20,7 @@ export function toUser({ id, displayName, units, riderWeightKg, badgeLevel, crea
 
 /**
  * A transaction that holds the rider's row, and so runs after or before every other one of that rider, in whichever
- * process. Every write to a rider's sessions, or to anything that their figures derive from, goes through here.
+ * process. Every write to a rider's figures, or to anything that they derive from, goes through here.
  */
 export function withRiderLock<Result>(
   db: Db,
