@@ -16,19 +16,24 @@ const SYSTEM_ERRORS: Partial<Record<string, Refused['error']>> = {
 
 /** Prints a report, or a line of JSON, for each activity in the files. Resolves to the exit code. */
 export async function analyzeFiles(files: string[], { json }: { json: boolean }): Promise<number> {
-  // `print` gets the same error, and decides.
+  // Unheard, a closed pipe would end the process with a stack trace. `print` gets the same error.
   process.stdout.on('error', () => {});
   let exitCode = 0;
   for (const file of files) {
     for await (const outcome of analyzeFile(file)) {
       if ('error' in outcome) exitCode = 1;
-      if ('error' in outcome && !json) console.error(formatRefusal(outcome));
-      else if (!(await print('error' in outcome || json ? JSON.stringify(outcome) : formatReport(outcome)))) {
-        return exitCode;
-      }
+      const isStillRead = await show(outcome, json);
+      if (!isStillRead) return exitCode;
     }
   }
   return exitCode;
+}
+
+async function show(outcome: Outcome, json: boolean): Promise<boolean> {
+  if (json) return print(JSON.stringify(outcome));
+  if ('analysis' in outcome) return print(formatReport(outcome));
+  console.error(formatRefusal(outcome));
+  return true;
 }
 
 /** Resolves to false once the reader has left, as `head` does. */
