@@ -3,6 +3,7 @@ import {
   DarkTheme,
   DefaultTheme,
   getPathFromState,
+  getStateFromPath,
   type LinkingOptions,
   NavigationContainer,
   type ParamListBase,
@@ -12,6 +13,7 @@ import { type ReactNode, useMemo } from 'react';
 import { historyScreens } from '../features/history/screens';
 import { homeScreens } from '../features/home/screens';
 import { sessionDetailScreens } from '../features/session-detail/screens';
+import { watchScreens } from '../features/watch/screens';
 import { ErrorBoundary } from '../ui/error-boundary';
 import { Header } from '../ui/header';
 import { useTheme } from '../ui/theme';
@@ -25,6 +27,7 @@ const RootStack = createNativeStackNavigator({
     ...homeScreens,
     ...historyScreens,
     ...sessionDetailScreens,
+    ...watchScreens,
   },
 });
 
@@ -37,6 +40,7 @@ export const Screens = RootStack.getComponent();
 
 /** `/app` in browsers, and empty on a phone. */
 const BASE_PATH = process.env.EXPO_BASE_URL ?? '';
+const HOME_PATH = `${BASE_PATH}/`;
 
 const linking: LinkingOptions<ParamListBase> = {
   prefixes: ['pumpfoil://'],
@@ -46,9 +50,12 @@ const linking: LinkingOptions<ParamListBase> = {
     initialRouteName: 'Home',
     screens: createPathConfigForStaticNavigation(RootStack) ?? {},
   },
+  // The library would drop the last slash of Home's address, which makes a sign-in link reload the page.
+  getStateFromPath: (path, config) =>
+    path === HOME_PATH ? { routes: [{ name: 'Home' }] } : getStateFromPath(path, config),
   getPathFromState(state, config) {
     const path = getPathFromState(state, config);
-    return path === BASE_PATH ? `${path}/` : path;
+    return path === BASE_PATH ? HOME_PATH : path;
   },
 };
 

@@ -22,15 +22,7 @@ export const WATCH_FIELDS = [
 ] as const;
 export type WatchField = (typeof WATCH_FIELDS)[number];
 
-/** What can be wrong with a speed that the rider typed. These are the messages of the schema's issues. */
-export const SPEED_FAULTS = ['out_of_range', 'low_not_below_high', 'not_ascending'] as const;
-export type SpeedFault = (typeof SPEED_FAULTS)[number];
-const fault = (error: SpeedFault) => ({ error });
-
-const speedSchema = z
-  .number(fault('out_of_range'))
-  .min(0, fault('out_of_range'))
-  .max(MAX_LIMIT_MS, fault('out_of_range'));
+const speedSchema = z.number().min(0).max(MAX_LIMIT_MS);
 
 const colorBandSchema = z.object({ upToMs: speedSchema, color: z.string().regex(/^#[0-9A-F]{6}$/) });
 export type ColorBand = z.infer<typeof colorBandSchema>;
@@ -54,14 +46,14 @@ export const watchConfigSchema = z
     waterLock: z.boolean(),
   })
   .superRefine(({ alertLowMs, alertHighMs, colorBands }, context) => {
-    const report = (message: SpeedFault, ...path: PropertyKey[]) => context.addIssue({ code: 'custom', message, path });
+    const report = (code: string, ...path: PropertyKey[]) =>
+      context.addIssue({ code: 'custom', params: { code }, path });
     if (alertLowMs !== null && alertHighMs !== null && alertLowMs >= alertHighMs) {
       report('low_not_below_high', 'alertLowMs');
     }
-    for (let index = 1; index < colorBands.length; index++) {
-      if (colorBands[index].upToMs <= colorBands[index - 1].upToMs)
-        report('not_ascending', 'colorBands', index, 'upToMs');
-    }
+    colorBands.slice(1).forEach((next, index) => {
+      if (colorBands[index].upToMs >= next.upToMs) report('not_below_next', 'colorBands', index, 'upToMs');
+    });
   });
 export type WatchConfig = z.infer<typeof watchConfigSchema>;
 

@@ -3,6 +3,7 @@ import { Section } from '../../ui/section';
 import { NoSessions } from '../history/no-sessions';
 import { useSessions } from '../sessions/use-sessions';
 import { SyncStatus } from '../sync/sync-status';
+import { WatchStatus } from '../watch/watch-status';
 import { LatestSession } from './latest-session';
 import { t } from './strings.ts';
 import { WaysOnList } from './ways-on-list';
@@ -14,6 +15,7 @@ export function HomeScreen() {
     <Screen flush onRefresh={list.refresh}>
       {latest ? <LatestSession session={latest} /> : <NoSessions {...list} />}
       <Section title={t('sync')}>
+        <WatchStatus />
         <SyncStatus />
       </Section>
       <WaysOnList />

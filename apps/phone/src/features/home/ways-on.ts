@@ -1,7 +1,9 @@
 import type { Config } from '@pumpfoil/core/api/config';
 import type { LucideIcon } from 'lucide-react-native';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import Watch from 'lucide-react-native/icons/watch';
 import { t as history } from '../history/strings.ts';
+import { t as watch } from '../watch/strings.ts';
 
 type Routes = ReactNavigation.RootParamList;
 
@@ -14,4 +16,7 @@ interface WayOn {
 }
 
 /** The screens that Home leads to, in order. */
-export const WAYS_ON: WayOn[] = [{ screen: 'History', title: history('title'), icon: History }];
+export const WAYS_ON: WayOn[] = [
+  { screen: 'History', title: history('title'), icon: History },
+  { screen: 'WatchSetup', title: watch('title'), icon: Watch },
+];
