@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { watchLink } from '../../../modules/watch-link';
 import { connectivity } from '../../platform/connectivity';
 import { joinTabs, type Tabs } from '../../platform/tabs';
@@ -10,6 +10,8 @@ import { systemClock as clock } from './clock.ts';
 import { createTransport } from './transport.ts';
 import { UploadQueue } from './upload-queue.ts';
 import { WatchDrain } from './watch-drain.ts';
+
+const isInBackground = () => Platform.OS === 'ios' && AppState.currentState !== 'active';
 
 /** One sign-in's queue, tied to the device: its storage, the watch, the network and other tabs. */
 class AccountSync {
@@ -23,7 +25,7 @@ class AccountSync {
   constructor(account: Account) {
     const { id: accountId, api } = account;
     const folder = outboxFolder(accountId);
-    const transport = createTransport({ api, folder, uploadFile, connectivity, clock });
+    const transport = createTransport({ api, folder, uploadFile, connectivity, isInBackground, clock });
     this.#account = account;
     this.#tabs = joinTabs(folder);
     this.queue = new UploadQueue({ accountId, outbox: openOutbox(accountId), transport, clock, tabs: this.#tabs });

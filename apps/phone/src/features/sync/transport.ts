@@ -26,6 +26,8 @@ interface TransportParts {
   folder: string;
   uploadFile: UploadFile;
   connectivity: { isOnline(): boolean; check(): Promise<void> };
+  /** Whether the system, and not the app, now decides when bytes are sent. */
+  isInBackground(): boolean;
   clock: Clock;
 }
 
@@ -42,21 +44,22 @@ function outcomeOf({ status, code, retryAfterMs }: ApiError): Outcome {
   return { kind: REFUSALS.includes(status) ? 'refused' : 'failed', failure: { code, status } };
 }
 
-/** Calls `onStall` after a stretch without progress, however long the whole upload takes. */
-function watchProgress(clock: Clock, onStall: () => void) {
+/** Calls `onStall` after a stretch in the foreground without progress, however long the whole upload takes. */
+function watchProgress({ clock, isInBackground }: TransportParts, onStall: () => void) {
   let cancel = () => {};
   const progress = () => {
     cancel();
     const since = clock.now();
     // A timer that fires very late shows that the app was suspended, while iOS may well have gone on sending.
-    const check = () => (clock.now() - since > 2 * REQUEST_TIMEOUT_MS ? progress() : onStall());
-    cancel = clock.after(REQUEST_TIMEOUT_MS, check);
+    const wasSuspended = () => clock.now() - since > 2 * REQUEST_TIMEOUT_MS;
+    cancel = clock.after(REQUEST_TIMEOUT_MS, () => (isInBackground() || wasSuspended() ? progress() : onStall()));
   };
   progress();
   return { progress, end: () => cancel() };
 }
 
-export function createTransport({ api, folder, uploadFile, connectivity, clock }: TransportParts): Transport {
+export function createTransport(parts: TransportParts): Transport {
+  const { api, folder, uploadFile, connectivity } = parts;
   return {
     isOnline: connectivity.isOnline,
 
@@ -64,7 +67,7 @@ export function createTransport({ api, folder, uploadFile, connectivity, clock }
       const request = new AbortController();
       const abort = () => request.abort();
       signal.addEventListener('abort', abort);
-      const watch = watchProgress(clock, abort);
+      const watch = watchProgress(parts, abort);
       try {
         const { url, headers } = api.prepare(uploadSession, { query: restore ? { restore: '1' } : {} });
         const upload = { folder, name, url, headers, signal: request.signal, onProgress: watch.progress };

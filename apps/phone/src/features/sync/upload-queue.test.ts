@@ -91,25 +91,28 @@ test('being offline, a 401 and a 429 cost no attempt, and Retry-After holds', as
 /** A phone whose one upload is under way, and never ends by itself. */
 async function uploading() {
   const setting = setUp();
-  let upload;
+  const uploads = [];
   const uploadFile = (started) =>
     new Promise((_, reject) => {
-      upload = started;
+      uploads.push(started);
       started.signal.addEventListener('abort', reject);
     });
-  const phone = setting.launch({ uploadFile });
+  const phone = setting.launch({ uploadFile, isInBackground: () => setting.device.inBackground });
   setting.inbox.deliver(setting.bytes);
   void phone.catchUp();
   await settle();
-  return { ...setting, phone, upload };
+  return { ...setting, phone, upload: uploads[0] };
 }
 
-test('the timeout counts time without progress, and not time spent suspended', async () => {
-  const { phone, upload, clock } = await uploading();
+test('the timeout counts time without progress, and not time in the background', async () => {
+  const { phone, upload, clock, device } = await uploading();
   for (let step = 0; step < 20; step++) {
     await clock.advance(14_000);
     upload.onProgress();
   }
+  device.inBackground = true;
+  await clock.advance(MINUTE);
+  device.inBackground = false;
   clock.jump(10 * MINUTE);
   await clock.advance(14_000);
   assert.equal(only(phone).status, 'uploading');

@@ -126,8 +126,8 @@ export class UploadQueue {
   async #round() {
     const { tabs, clock } = this.#parts;
     const signal = this.#active?.signal;
-    if (!signal) return;
     this.#cancelTimer();
+    if (!signal || !this.#canSend()) return this.#schedule();
     try {
       await tabs.exclusively(async () => {
         await this.#load();

@@ -20,6 +20,7 @@ interface PhoneOptions {
   clock?: Clock;
   tabs?: Tabs;
   isOnline?(): boolean;
+  isInBackground?(): boolean;
   uploadFile?: UploadFile;
 }
 
@@ -41,6 +42,7 @@ export function launchPhone(options: PhoneOptions) {
     clock,
     folder: accountId,
     uploadFile: options.uploadFile ?? uploadByFetch(files),
+    isInBackground: options.isInBackground ?? (() => false),
     connectivity: { isOnline, check: async () => {} },
   });
   const queue = new UploadQueue({ accountId, outbox: new Outbox(files, index), transport, clock, tabs });
