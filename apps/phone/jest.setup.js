@@ -12,6 +12,10 @@ jest.mock('@rnmapbox/maps', () => ({
   Camera: 'Camera',
   ShapeSource: 'ShapeSource',
   LineLayer: 'LineLayer',
+  CircleLayer: 'CircleLayer',
+  MarkerView: 'MarkerView',
+  setAccessToken: jest.fn(async (token) => token),
+  setTelemetryEnabled: jest.fn(),
 }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
@@ -20,4 +24,9 @@ jest.mock('expo-secure-store', () => {
     setItem: (key, value) => keychain.set(key, value),
     deleteItemAsync: async (key) => keychain.delete(key),
   };
+});
+jest.mock('./src/platform/file-store', () => {
+  const { memoryFiles } = require('./src/features/sync/testing/memory-storage.ts');
+  const folders = {};
+  return { openFileStore: (folder) => (folders[folder] ??= memoryFiles()) };
 });

@@ -47,6 +47,7 @@ export function TimeChart({ label, span, lanes, band, onScrub, children }: TimeC
       activeOffsetX: [-DRAG_SLOP, DRAG_SLOP],
       failOffsetY: [-DRAG_SLOP, DRAG_SLOP],
       onUpdate: scrub,
+      onDeactivate: scrub,
     }),
     useTapGesture({ runOnJS: true, maxDistance: DRAG_SLOP, onActivate: scrub }),
   );
