@@ -34,7 +34,7 @@ export class Ride {
 
   play(durationS: number): Motion {
     const leftS = () => durationS - WIND_DOWN_S - this.#t / 1000;
-    this.#hold('rest', this.#random.between(8, 16), 0, 0.3);
+    this.#hold('rest', Math.min(this.#random.between(8, 16), durationS / 5), 0, 0.3);
     while (leftS() > MIN_RUN_S) {
       // Every session has a run, so the first start works.
       const works = this.#motion.runs.length === 0 || this.#random.chance(this.#rider.startSuccessRate);

@@ -1,5 +1,5 @@
 import { type CleanTrack, fixesIn } from '../gps/clean-track.ts';
-import { chordM } from '../gps/path.ts';
+import { chordM, chordSpeedMs } from '../gps/path.ts';
 import { Source } from '../gps/speeds.ts';
 import { holds, merged, widened } from '../spans.ts';
 import { findImpacts } from '../wrist/impacts.ts';
@@ -64,8 +64,11 @@ function findLaunches(track: CleanTrack): number[] {
 
 function shootsOff(track: CleanTrack, first: number): boolean {
   const { last } = fixesIn(track, { startT: track.t[first], endT: track.t[first] + LAUNCH_MS });
-  const reachesSpeed = track.speedMs
-    .subarray(first, last + 1)
-    .some((speedMs, n) => speedMs >= LAUNCH_SPEED_MS && track.source[first + n] !== Source.erraticPositions);
-  return reachesSpeed && chordM(track, first - 1, last) >= LAUNCH_DISTANCE_M;
+  if (chordM(track, first - 1, last) < LAUNCH_DISTANCE_M) return false;
+  for (let i = first; i <= last; i++) {
+    // Speeds from positions are smoothed over more seconds than a failed start lasts.
+    const speedMs = track.source[i] === Source.positions ? chordSpeedMs(track, i - 1, i) : track.speedMs[i];
+    if (speedMs >= LAUNCH_SPEED_MS && track.source[i] !== Source.erraticPositions) return true;
+  }
+  return false;
 }
