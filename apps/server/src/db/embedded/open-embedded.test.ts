@@ -80,15 +80,29 @@ test('upkeep frees the space of deleted rows, refreshes statistics and makes a c
   });
 });
 
-test("binary values go through Node's own hex codec, in both directions", async (t) => {
+test("binary values bypass PGlite's slow codec, in both directions", async (t) => {
   const { db } = await openForTest(t, await createEmbeddedDatabase());
   const bytes = new Uint8Array(randomBytes(100_000)).subarray(7, 90_007);
-  const encode = t.mock.method(Buffer.prototype, 'toString');
+  const encodeText = t.mock.method(TextEncoder.prototype, 'encodeInto');
 
   const { echo } = await firstRow(db, sql`select ${bytes}::bytea as echo`);
 
-  assert.ok(encode.mock.calls.some((call) => call.arguments[0] === 'hex' && call.this.length === bytes.length));
+  const textLengths = encodeText.mock.calls.map((call) => call.arguments[0].length);
+  assert.ok(textLengths.length > 0 && Math.max(...textLengths) < bytes.length);
   assert.deepEqual(echo, Buffer.from(bytes));
+});
+
+test('queued transactions leave room for other work, also after one has failed', async (t) => {
+  const { db } = await openForTest(t, await createEmbeddedDatabase());
+  const events = [];
+  await Promise.allSettled([
+    db.transaction(async (tx) => {
+      setImmediate(() => events.push('other work'));
+      tx.rollback();
+    }),
+    db.transaction(async () => events.push('second')),
+  ]);
+  assert.deepEqual(events, ['other work', 'second']);
 });
 
 test('a kill in the middle of the first start leaves a folder that opens', async (t) => {
