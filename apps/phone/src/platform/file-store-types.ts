@@ -9,7 +9,7 @@ export interface FileStore {
   clear(): Promise<void>;
 }
 
-export interface FileUpload {
+interface FileUpload {
   /** The file, by its place in a file store. It is sent as the multipart field `file`. */
   folder: string;
   name: string;

@@ -16,11 +16,11 @@ function rideOn(day) {
 
 const offline = { call: () => Promise.reject(new Error('offline')) };
 
-async function run(sources, { api = offline, lastSeenOnServer = [], room = 10 } = {}) {
+async function run(sources, { api = offline, lastSeenOnServer = [], deleting = [], room = 10 } = {}) {
   const { lines, end } = await importFiles(sources, {
     accountId: randomUUID(),
     queue: { add: async () => assert.ok(room-- > 0) },
-    known: new KnownSessions(api, { onPhone: [], lastSeenOnServer }),
+    known: new KnownSessions(api, { onPhone: [], lastSeenOnServer, deleting }),
     signal: new AbortController().signal,
     onProgress() {},
   });
@@ -41,6 +41,11 @@ test('offline, repeats are told by the local copy of History', async () => {
   const [old, fresh] = [rideOn(1), rideOn(2)];
   const result = await run([old.source, fresh.source, fresh.source], { lastSeenOnServer: [old] });
   assert.deepEqual(result, ['known', 'added', 'known', 'finished']);
+});
+
+test('a deleted session comes back, even while the server still lists it', async () => {
+  const ride = rideOn(1);
+  assert.deepEqual(await run([ride.source], { lastSeenOnServer: [ride], deleting: [ride.id] }), ['added', 'finished']);
 });
 
 test("the server's list is read only as far back as the files go", async () => {

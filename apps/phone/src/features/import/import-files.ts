@@ -6,7 +6,7 @@ import { arrivalOf, type Facts, type Failure } from '../sync/queued-file.ts';
 import type { UploadQueue } from '../sync/upload-queue.ts';
 import type { KnownSessions } from './known-sessions.ts';
 
-export interface ImportedSession {
+interface ImportedSession {
   kind: 'added' | 'known';
   name: string;
   facts: Facts;

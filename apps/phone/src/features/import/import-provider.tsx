@@ -22,10 +22,12 @@ export const useImport = () => use(ImportContext);
 
 /** An import that is over by then needs no sheet. */
 const SHEET_DELAY_MS = 400;
+const PROGRESS_EVERY_MS = 150;
 
 function knownSessionsOf(account: Account) {
-  const { files } = syncOf(account).queue.getState();
+  const { files, deleting } = syncOf(account).queue.getState();
   return new KnownSessions(account.api, {
+    deleting,
     onPhone: files.map((file) => file.facts),
     lastSeenOnServer: account.queryClient.getQueryData(listCopyQuery(account).queryKey) ?? [],
   });
@@ -58,13 +60,17 @@ export function ImportProvider({ children }: { children: ReactNode }) {
     if (running.current || sources.length === 0) return;
     running.current = new AbortController();
     setBusy(origin);
-    const sheetAt = origin === 'files' ? Date.now() + SHEET_DELAY_MS : Number.POSITIVE_INFINITY;
+    let showAt = origin === 'files' ? Date.now() + SHEET_DELAY_MS : Number.POSITIVE_INFINITY;
     const report = await importFiles(sources, {
       accountId: account.id,
       queue: syncOf(account).queue,
       known: knownSessionsOf(account),
       signal: running.current.signal,
-      onProgress: (progress) => Date.now() >= sheetAt && setShown(progress),
+      onProgress(progress) {
+        if (Date.now() < showAt) return;
+        showAt = Date.now() + PROGRESS_EVERY_MS;
+        setShown(progress);
+      },
     });
     running.current = undefined;
     setBusy(undefined);

@@ -4,6 +4,13 @@ import type { Facts } from '../sync/queued-file.ts';
 
 type Known = Pick<Facts, 'id' | 'startedAt' | 'endedAt'>;
 
+interface LocalKnowledge {
+  onPhone: Known[];
+  lastSeenOnServer: Known[];
+  /** The ids of deleted sessions that the server may still list. */
+  deleting: string[];
+}
+
 const PAGE_SIZE = 200;
 /** On a weak signal the import goes on with what the phone knows. The server counts a repeat once anyway. */
 const PATIENCE_MS = 3000;
@@ -14,14 +21,16 @@ export class KnownSessions {
   readonly #onPhone: Map<string, Known>;
   readonly #onServer = new Map<string, Known>();
   readonly #lastSeenOnServer: Known[];
+  readonly #deleting: string[];
   /** Null once there is no more to read. */
   #cursor: string | null | undefined;
   #readBackTo: string | undefined;
 
-  constructor(api: ApiClient, { onPhone, lastSeenOnServer }: { onPhone: Known[]; lastSeenOnServer: Known[] }) {
+  constructor(api: ApiClient, { onPhone, lastSeenOnServer, deleting }: LocalKnowledge) {
     this.#api = api;
     this.#onPhone = new Map(onPhone.map((session) => [session.id, session]));
     this.#lastSeenOnServer = lastSeenOnServer;
+    this.#deleting = deleting;
   }
 
   add(session: Known) {
@@ -41,6 +50,7 @@ export class KnownSessions {
       .call(listSessions, { query, signal: AbortSignal.timeout(PATIENCE_MS) })
       .catch(() => ({ items: this.#lastSeenOnServer, nextCursor: null }));
     for (const session of items) this.#onServer.set(session.id, session);
+    for (const id of this.#deleting) this.#onServer.delete(id);
     this.#readBackTo = items.at(-1)?.startedAt;
     this.#cursor = nextCursor;
   }

@@ -3,9 +3,22 @@ import { useMemo } from 'react';
 import { useOnline } from '../../platform/connectivity';
 import { useAccount } from '../auth/account';
 import { syncOf } from '../sync/account-sync';
+import type { QueuedFile } from '../sync/queued-file.ts';
 import { useQueueState } from '../sync/use-queue';
-import { extendWithCopy, mergeSessions } from './listed-session.ts';
+import { extendWithCopy, type ListedSession, longestFiles, mergeSessions } from './listed-session.ts';
+import { usePreview } from './preview/use-preview';
 import { listCopyQuery, sessionListQuery } from './session-cache';
+
+const MAX_FILES_FOR_OUTLINE = 5;
+
+/** Home leads with the latest session's outline. Until the server has drawn it, the phone's preview does. */
+function useLatestOutline(sessions: ListedSession[], files: QueuedFile[]): ListedSession[] {
+  const latest = sessions.at(0);
+  // In an import each file may be the latest for a moment, and analysing them all would hold it up.
+  const isWorthIt = latest?.outline === null && files.length <= MAX_FILES_FOR_OUTLINE;
+  const outline = usePreview(isWorthIt ? longestFiles(files).get(latest.id) : undefined)?.outline;
+  return useMemo(() => (outline ? [{ ...sessions[0], outline }, ...sessions.slice(1)] : sessions), [sessions, outline]);
+}
 
 /** The rider's sessions on the server and on the phone, newest first. Without the server, its last known ones. */
 export function useSessions() {
@@ -16,11 +29,12 @@ export function useSessions() {
   const { data, hasNextPage } = list;
   const canPage = useOnline() && !list.isError;
 
-  const sessions = useMemo(() => {
+  const merged = useMemo(() => {
     const fresh = data?.pages.flatMap((page) => page.items);
     if (!fresh) return mergeSessions(copy ?? [], queue);
     return mergeSessions(extendWithCopy(fresh, canPage || !hasNextPage, copy ?? []), queue);
   }, [data, hasNextPage, canPage, copy, queue]);
+  const sessions = useLatestOutline(merged, queue.files);
 
   return {
     sessions,

@@ -42,7 +42,7 @@ function Statuses() {
   return useSessions().sessions.map((session) => <StatusChip key={session.id} status={session.status} />);
 }
 
-test('acceptance 2 and 3: a file from the watch link is recorded while offline, then uploaded and analyzed', async () => {
+test('acceptance 3: a file from the watch link is recorded while offline, then uploaded and analyzed', async () => {
   await connectivity.check();
   const account = await renderSignedIn(
     <SyncProvider>
@@ -54,7 +54,7 @@ test('acceptance 2 and 3: a file from the watch link is recorded while offline, 
 
   await act(async () => watchLink.inbox.deliver(sessionFile(id, Date.parse('2026-06-01T09:00:00Z'))));
   await screen.findByText('Recorded', {}, PATIENTLY);
-  expect(screen.getByText('1 pending upload')).toBeOnTheScreen();
+  await screen.findByText('1 pending upload', {}, PATIENTLY);
   expect(await watchLink.inbox.list()).toEqual([]);
   expect(uploadFile).not.toHaveBeenCalled();
 
@@ -62,7 +62,7 @@ test('acceptance 2 and 3: a file from the watch link is recorded while offline, 
   await act(() => connectivity.check());
   await screen.findByText('Analyzed', {}, PATIENTLY);
   await waitFor(() => expect(syncOf(account).queue.getState().files).toEqual([]), PATIENTLY);
-  expect(screen.getByText('No pending uploads')).toBeOnTheScreen();
+  await screen.findByText('No pending uploads', {}, PATIENTLY);
   expect(uploadFile).toHaveBeenCalledTimes(1);
   expect(uploadFile.mock.calls[0][0].headers.authorization).toBe('Bearer test-token');
 

@@ -5,7 +5,7 @@ import { ApiError } from '../../../api/api-error.ts';
 import { createApiClient } from '../../../api/client.ts';
 import type { FileStore, UploadFile } from '../../../platform/file-store-types.ts';
 
-export type Fault = 'lost_request' | 'lost_reply' | 'captive_portal' | 401 | 429 | 500 | 503;
+type Fault = 'lost_request' | 'lost_reply' | 'captive_portal' | 401 | 429 | 500 | 503;
 
 export const RETRY_AFTER_S = 120;
 
