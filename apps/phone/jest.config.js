@@ -1,7 +1,7 @@
 const preset = require('jest-expo/jest-preset');
 
 const SHIPPED_AS_MODULES =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@rnmapbox|victory-native|d3-|internmap|lucide-react-native|uuid';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@rnmapbox|victory-native|d3-|internmap|lucide-react-native|uuid|@exodus';
 
 module.exports = {
   preset: 'jest-expo',
@@ -16,6 +16,7 @@ module.exports = {
     '@shopify/react-native-skia/jestSetup.js',
     '@shopify/flash-list/jestSetup.js',
   ],
+  setupFilesAfterEnv: ['./jest.after-env.js'],
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${SHIPPED_AS_MODULES}))`,

@@ -30,3 +30,12 @@ jest.mock('./src/platform/file-store', () => {
   const folders = {};
   return { openFileStore: (folder) => (folders[folder] ??= memoryFiles()) };
 });
+jest.mock('./src/platform/background-task', () => require('./src/platform/background-task.web.ts'));
+
+// React Query's clean-up timers run for minutes, and must not keep Jest waiting.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+  setInterval: (callback, ms) => setInterval(callback, ms).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});

@@ -104,6 +104,7 @@ async function exchange(url: string, request: RequestInit, cancel?: AbortSignal)
   const abort = () => controller.abort();
   const timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
   cancel?.addEventListener('abort', abort);
+  if (cancel?.aborted) abort();
   try {
     const response = await fetch(url, { ...request, signal: controller.signal });
     return { status: response.status, header: (name) => response.headers.get(name), text: await response.text() };

@@ -1,4 +1,4 @@
-import { type DehydratedState, dehydrate, hydrate, type Query, QueryClient } from '@tanstack/react-query';
+import { type DehydratedState, dehydrate, hydrate, QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Storage } from '../platform/stored-item.ts';
 import { ApiError } from './api-error.ts';
@@ -13,7 +13,6 @@ declare module '@tanstack/react-query' {
 const FRESH_MS = 30_000;
 const MAX_RETRIES = 2;
 
-const isPersisted = (query: Query) => query.meta?.persist === true && query.state.data !== undefined;
 const mayPass = (error: Error) => error instanceof ApiError && (error.status >= 500 || error.code === 'unreachable');
 
 /** One account's cache, filled from its storage before the first render. */
@@ -38,9 +37,12 @@ export function createQueryClient(storage: Storage): QueryClient {
   client.invalidateQueries();
 
   client.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success' || !isPersisted(event.query)) return;
+    if (event.type !== 'updated' || event.action.type !== 'success' || !event.query.meta?.persist) return;
+    // Merged into what is saved, since the cache forgets a query that no screen has used for a while.
+    const others = saved.get()?.queries.filter(({ queryHash }) => queryHash !== event.query.queryHash) ?? [];
+    const { queries } = dehydrate(client, { shouldDehydrateQuery: (query) => query === event.query });
     try {
-      saved.set(dehydrate(client, { shouldDehydrateQuery: isPersisted, shouldDehydrateMutation: () => false }));
+      saved.set({ mutations: [], queries: [...others, ...queries] });
     } catch {
       // With the storage full, the copy in memory still serves and the server has the original.
     }

@@ -47,11 +47,14 @@ function distance(metres: number): Quantity {
   return quantity(metres / 1000, metres < 100_000 ? 2 : 0, 'km');
 }
 
+const DAY = { weekday: 'short', day: 'numeric', month: 'short' } as const;
+
+/** With its year, unless that is this one. */
 function date(iso: string, timeZone?: string | null): string {
   const yearOf = (instant: Date) => formatDate(instant, { year: 'numeric' }, timeZone);
   const instant = new Date(iso);
   const year = yearOf(instant) === yearOf(new Date()) ? undefined : 'numeric';
-  return formatDate(instant, { weekday: 'short', day: 'numeric', month: 'short', year }, timeZone);
+  return formatDate(instant, { ...DAY, year }, timeZone);
 }
 
 const time = (iso: string, timeZone?: string | null) => formatDate(new Date(iso), { timeStyle: 'short' }, timeZone);
@@ -77,6 +80,7 @@ export function createFormat(units: Units) {
     clock,
     date,
     time,
+    day: (iso: string, timeZone?: string | null) => formatDate(new Date(iso), DAY, timeZone),
     month: (iso: string, timeZone?: string | null) =>
       formatDate(new Date(iso), { month: 'long', year: 'numeric' }, timeZone),
     dateTime: (iso: string, timeZone?: string | null) => `${date(iso, timeZone)}, ${time(iso, timeZone)}`,

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './confirm';
 import { ErrorBoundary } from './error-boundary';
+import { GestureRoot } from './gesture-root';
 import { makeStyles } from './theme';
 import { ToastProvider } from './toast';
 
 /** What the components of the design system need around them. */
 export function UiProvider({ children }: { children: ReactNode }) {
   return (
-    <GestureHandlerRootView style={useStyles().ground}>
+    <GestureRoot style={useStyles().ground}>
       <SafeAreaProvider>
         <ToastProvider>
           <ConfirmProvider>
@@ -17,7 +17,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
           </ConfirmProvider>
         </ToastProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

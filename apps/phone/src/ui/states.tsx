@@ -7,7 +7,7 @@ import { common } from '../i18n/strings.ts';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
-import { GUTTER, space, useTheme } from './theme';
+import { space, useTheme } from './theme';
 
 export function LoadingState({ label = common('loading') }: { label?: string }) {
   const { colors } = useTheme();
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.md,
-    paddingHorizontal: GUTTER,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xxl,
   },
   actions: { width: '100%', maxWidth: 360, gap: space.sm, paddingTop: space.sm },

@@ -23,7 +23,7 @@ export function TrackOutline({ outline, size = 56, height, offFoil }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const side = height ?? size;
-  const strokePt = height ? 2.5 : 1.5;
+  const strokePt = height ? 2 : 1.25;
   return (
     <View aria-hidden style={[styles.frame, { height: side }, !height && { width: side, borderRadius: RADIUS }]}>
       {outline ? (

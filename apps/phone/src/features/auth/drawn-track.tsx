@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { makeStyles, useTheme } from '../../ui/theme';
 
 const SHORE = 'M-200 228H0C40 226 70 212 112 214S190 236 250 234S350 214 390 216H590V400H-200Z';
-const DOCK = 'M84 216l5-34h-13l1-8h34l-1 8h-13l-5 34z';
+const DOCK = 'M100 218V166';
 const EARLIER_RUNS = [
   'M112 174C160 168 214 170 232 146S206 104 170 112S128 140 132 152',
   'M112 174C180 176 262 186 300 160S318 98 272 96S196 128 176 140',
@@ -21,7 +21,7 @@ export function DrawnTrack() {
     <View aria-hidden style={styles.water}>
       <Svg style={styles.drawing} width="100%" height="100%" viewBox="0 0 390 240" preserveAspectRatio="xMidYMax meet">
         <Path d={SHORE} fill={colors.ground} />
-        <Path d={DOCK} fill={colors.ink} />
+        <Path d={DOCK} stroke={colors.ink} strokeWidth={16} strokeDasharray="4 1.5" />
         <Path d={PADDLES_BACK} stroke={colors.muted} strokeWidth={1} strokeDasharray="1 4" {...line} />
         {EARLIER_RUNS.map((run) => (
           <Path key={run} d={run} stroke={colors.muted} strokeWidth={1.25} {...line} />

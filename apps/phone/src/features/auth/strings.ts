@@ -2,7 +2,7 @@ import { defineStrings } from '../../i18n/define-strings.ts';
 
 export const t = defineStrings('auth', {
   en: {
-    promise: 'Every run, pump and glide, straight from your wrist.',
+    promise: 'Every run, pump and glide, from your wrist.',
     privacy:
       'Your tracks and heart rate are stored with your account. Sessions stay private until you share them, and heart rate is never shared. No ads, no tracking, nothing sold.',
     signIn: 'Sign in',

@@ -18,7 +18,7 @@ export const SessionRow = memo(function SessionRow({ session }: { session: Liste
   const { id, stats } = session;
   return (
     <Row
-      title={format.date(session.startedAt, session.timeZone)}
+      title={format.day(session.startedAt, session.timeZone)}
       onPress={() => navigation.navigate('SessionDetail', { id })}
       leading={<TrackOutline outline={session.outline} size={72} offFoil={stats?.runCount === 0} />}
       trailing={

@@ -37,7 +37,7 @@ export function LatestSession({ session }: { session: ListedSession }) {
         <View style={styles.sheet}>
           <View style={styles.line}>
             <View style={styles.fill}>
-              <Text variant="label" color="accent">
+              <Text variant="label" color="muted">
                 {t('latest')}
               </Text>
               <Text variant="title">{format.date(session.startedAt, session.timeZone)}</Text>
@@ -48,7 +48,9 @@ export function LatestSession({ session }: { session: ListedSession }) {
             {session.status !== 'analyzed' && <StatusChip status={session.status} />}
             <Icon icon={ChevronRight} color="muted" size={20} />
           </View>
-          <Figure size="hero" {...figure(lead)} />
+          <FigureGrid>
+            <Figure size="hero" {...figure(lead)} />
+          </FigureGrid>
           <FigureGrid columns={3}>
             {others.map((name) => (
               <Figure key={name} size="value" {...figure(name)} />
@@ -62,6 +64,6 @@ export function LatestSession({ session }: { session: ListedSession }) {
 
 const styles = StyleSheet.create({
   sheet: { paddingHorizontal: GUTTER },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.md },
   fill: { flex: 1 },
 });
