@@ -1,4 +1,4 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { getSession, listSessions } from '@pumpfoil/core/api/sessions';
 import { expect, expectAccessible, ride, test } from './support/fixtures.ts';
 import { expectAnalysed, importFiles } from './support/import.ts';
@@ -7,14 +7,10 @@ import { expectAnalysed, importFiles } from './support/import.ts';
 
 const isUpload = (url: URL) => url.pathname === '/sessions' && !url.searchParams.has('limit');
 const isApi = (url: URL) => !url.pathname.startsWith('/app');
+const isAnalyser = /\/analyser-/;
 const visible = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
 const back = (page: Page) => page.getByRole('button', { name: 'Back' }).click();
 const idsOnServer = async (rider) => (await rider.call(listSessions)).items.map((session) => session.id);
-
-async function goOffline(page: Page, context: BrowserContext) {
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
-}
 
 async function deleteOpenSession(page: Page) {
   await page.getByRole('button', { name: 'Delete session' }).click();
@@ -61,7 +57,7 @@ test('acceptance 3: offline a session is recorded with 1 pending upload, and rec
 }) => {
   const { id, bytes } = ride();
   await openApp();
-  await goOffline(page, context);
+  await context.setOffline(true);
   await importFiles(page, { 'ride.pfs': bytes });
   await expect(visible(page, 'Raw distance')).toBeVisible();
   await back(page);
@@ -76,20 +72,36 @@ test('acceptance 3: offline a session is recorded with 1 pending upload, and rec
   expect(await idsOnServer(rider)).toEqual([id]);
 });
 
-test('on the dock without signal, the preview shows what the server will find', async ({ page, context, openApp }) => {
-  await openApp();
-  await goOffline(page, context);
-  await importFiles(page, { 'ride.pfs': ride({ durationS: 600 }).bytes });
-  await expect(page.getByText('Preview, worked out on this device')).toBeVisible();
-  const figures = page.getByRole('group', { name: /Foiling|Total|speed|Pump|Glides|heart rate|Best/ });
-  await expect(figures.filter({ hasText: 'Pumps' })).toContainText(/\d/);
-  const preview = await figures.allInnerTexts();
-  expect(preview.length).toBeGreaterThan(10);
+for (const place of ['a worker', 'the page']) {
+  test(`on the dock without signal, the preview in ${place} shows what the server will find`, async ({
+    page,
+    context,
+    openApp,
+  }) => {
+    if (place === 'the page') await context.route(isAnalyser, (route) => route.abort());
+    await openApp();
+    if (place === 'a worker')
+      await expect
+        .poll(() =>
+          page
+            .workers()
+            .map((worker) => worker.url())
+            .join(),
+        )
+        .toMatch(isAnalyser);
+    await context.setOffline(true);
+    await importFiles(page, { 'ride.pfs': ride({ durationS: 600 }).bytes });
+    await expect(page.getByText('Preview, worked out on this device')).toBeVisible();
+    const figures = page.getByRole('group', { name: /Foiling|Total|speed|Pump|Glides|heart rate|Best/ });
+    await expect(figures.filter({ hasText: 'Pumps' })).toContainText(/\d/);
+    const preview = await figures.allInnerTexts();
+    expect(preview.length).toBeGreaterThan(10);
 
-  await context.setOffline(false);
-  await expectAnalysed(page);
-  expect(await figures.allInnerTexts()).toEqual(preview);
-});
+    await context.setOffline(false);
+    await expectAnalysed(page);
+    expect(await figures.allInnerTexts()).toEqual(preview);
+  });
+}
 
 test('a queued session, History and opened sessions survive a reload without the server', async ({
   page,
@@ -205,7 +217,7 @@ test('two tabs show one queue, and upload a file once', async ({ page, context, 
   const answered = [];
   context.on('response', (response) => isUpload(new URL(response.url())) && answered.push(response.status()));
 
-  await goOffline(page, context);
+  await context.setOffline(true);
   await importFiles(page, { 'ride.pfs': ride().bytes });
   await expect(visible(other, '1 pending upload')).toBeVisible();
   await context.setOffline(false);

@@ -154,12 +154,12 @@ test('an id that another rider owns is replaced, by the same one every time', as
   first.inbox.deliver(first.bytes);
   await first.launch().catchUp();
 
-  const { launch, inbox, accountId } = setUp({ server: first.server });
+  const { launch, inbox, accountId, clock } = setUp({ server: first.server });
   const phone = launch();
   for (const _ of [1, 2]) {
     inbox.deliver(first.bytes);
     await phone.catchUp();
-    await settle();
+    await clock.advance(0);
   }
   const derived = namedSessionId(accountId, first.id);
   assert.deepEqual([...first.server.sessions.keys()], [first.id, derived]);

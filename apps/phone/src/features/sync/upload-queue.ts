@@ -1,25 +1,17 @@
-import { withDerivedId } from '@pumpfoil/core/import/session-id';
 import type { Tabs } from '../../platform/tabs.ts';
-import { afterFailedAttempt, FIRST_DELAY_MS, LONGEST_DELAY_MS } from './backoff.ts';
-import type { Clock } from './clock.ts';
-import { type Outbox, restores } from './outbox.ts';
-import { type Arrival, type Entry, type QueuedFile, UNTRIED } from './queued-file.ts';
-import type { Outcome, Transport } from './transport.ts';
+import { FIRST_DELAY_MS } from './backoff.ts';
+import { type Arrival, type QueuedFile, UNTRIED } from './queued-file.ts';
+import { Sender, type SenderParts } from './sender.ts';
 
 export interface QueueState {
   loaded: boolean;
   files: QueuedFile[];
   /** The ids of deleted sessions that the server may still list. */
   deleting: string[];
-  /** The new ids of sessions whose own id another rider holds. */
-  renamed: Readonly<Record<string, string>>;
+  renamed: Sender['renamed'];
 }
 
-interface QueueParts {
-  accountId: string;
-  outbox: Outbox;
-  transport: Transport;
-  clock: Clock;
+interface QueueParts extends SenderParts {
   tabs: Tabs;
 }
 
@@ -29,21 +21,18 @@ interface QueueParts {
  */
 export class UploadQueue {
   readonly #parts: QueueParts;
+  readonly #sender: Sender;
   readonly #listeners = new Set<() => void>();
   /** Present between `start` and `stop`. */
   #active: AbortController | undefined;
   #state: QueueState = { loaded: false, files: [], deleting: [], renamed: {} };
-  #uploading: string | undefined;
-  #renamed: Record<string, string> = {};
-  /** Set by the server's Retry-After, or by trouble that belongs to no single file. */
-  #restUntil = 0;
-  #deleteAfter = 0;
   #running: Promise<void> = Promise.resolve();
   #nextRound: Promise<void> | undefined;
   #cancelTimer = () => {};
 
   constructor(parts: QueueParts) {
     this.#parts = parts;
+    this.#sender = new Sender(parts, () => this.#announce());
   }
 
   readonly getState = () => this.#state;
@@ -127,110 +116,26 @@ export class UploadQueue {
     const { tabs, clock } = this.#parts;
     const signal = this.#active?.signal;
     this.#cancelTimer();
-    if (!signal || !this.#canSend()) return this.#schedule();
-    try {
-      await tabs.exclusively(async () => {
+    if (signal && this.#sender.canSend()) {
+      const sending = tabs.exclusively(async () => {
         await this.#load();
-        await this.#sendDeletions();
-        await this.#sendFiles(signal);
+        await this.#sender.sendDue(signal);
       });
-    } catch {
-      // Storage failed. Nothing is lost, and a later round carries on from what is stored.
-      this.#restUntil = clock.now() + FIRST_DELAY_MS;
+      // If storage fails, nothing is lost: a later round carries on from what is stored.
+      await sending.catch(() => this.#sender.rest(FIRST_DELAY_MS));
     }
-    this.#schedule();
+    // Offline there is no timer: the return of the connection wakes the queue.
+    const delayMs = this.#sender.nextDelayMs();
+    if (this.#active && delayMs !== undefined) this.#cancelTimer = clock.after(delayMs, () => void this.wake());
   }
 
-  async #sendDeletions() {
-    const { outbox, transport, clock } = this.#parts;
-    for (const id of outbox.deleting) {
-      if (!this.#canSend() || !this.#isDue(this.#deleteAfter)) return;
-      if (await transport.delete(id)) await this.#change(outbox.confirmDeleted(id));
-      else this.#deleteAfter = clock.now() + FIRST_DELAY_MS;
-    }
+  #change(work: Promise<unknown>) {
+    return work.finally(() => this.#announce());
   }
 
-  async #sendFiles(signal: AbortSignal) {
-    const { outbox, transport } = this.#parts;
-    for (const name of [...outbox.entries.keys()]) {
-      if (signal.aborted || !this.#canSend()) return;
-      const entry = outbox.entries.get(name);
-      if (entry?.status !== 'recorded' || !this.#isDue(entry.nextTryAt)) continue;
-      this.#uploading = name;
-      this.#publish();
-      try {
-        const outcome = await transport.upload(name, { restore: restores(name), signal });
-        await this.#apply(outcome, name, entry);
-      } finally {
-        this.#uploading = undefined;
-        this.#publish();
-        this.#parts.tabs.announceChange();
-      }
-    }
-  }
-
-  async #apply(outcome: Outcome, name: string, entry: Entry) {
-    const { outbox, clock } = this.#parts;
-    switch (outcome.kind) {
-      case 'accepted':
-        return outbox.update(name, { status: 'analyzing', failure: null });
-      case 'deleted':
-        return outbox.remove(name);
-      case 'id_taken':
-        return this.#rename(name, entry);
-      case 'refused':
-        return outbox.update(name, { status: 'failed', failure: outcome.failure });
-      case 'failed':
-        return outbox.update(name, afterFailedAttempt(entry, outcome.failure, clock.now()));
-      case 'postponed':
-        this.#restUntil = clock.now() + Math.min(outcome.forMs, LONGEST_DELAY_MS);
-    }
-  }
-
-  async #rename(name: string, entry: Entry) {
-    const { outbox, accountId, clock } = this.#parts;
-    const bytes = await outbox.read(name);
-    if (!bytes) return;
-    const { sessionId: id, sessionFile } = withDerivedId(bytes, accountId);
-    try {
-      await outbox.replace(name, { bytes: sessionFile, facts: { ...entry.facts, id }, failure: null });
-    } catch {
-      return outbox.update(name, afterFailedAttempt(entry, { code: 'storage_full' }, clock.now()));
-    }
-    this.#renamed = { ...this.#renamed, [entry.facts.id]: id };
-    void this.wake();
-  }
-
-  #canSend() {
-    return this.#active !== undefined && this.#parts.transport.isOnline() && this.#isDue(this.#restUntil);
-  }
-
-  /** A time too far ahead comes from a clock that has since been set back. */
-  #isDue(at: number) {
-    const waitMs = at - this.#parts.clock.now();
-    return waitMs <= 0 || waitMs > LONGEST_DELAY_MS;
-  }
-
-  /** Offline there is no timer: the return of the connection wakes the queue. */
-  #schedule() {
-    const { outbox, transport, clock } = this.#parts;
-    if (!this.#active || !transport.isOnline()) return;
-    let firstAt = outbox.deleting.length > 0 ? this.#deleteAfter : Number.POSITIVE_INFINITY;
-    for (const { status, nextTryAt } of outbox.entries.values()) {
-      if (status === 'recorded') firstAt = Math.min(firstAt, nextTryAt);
-    }
-    if (firstAt === Number.POSITIVE_INFINITY) return;
-    const delayMs = Math.min(Math.max(firstAt, this.#restUntil) - clock.now(), LONGEST_DELAY_MS);
-    this.#cancelTimer = clock.after(Math.max(delayMs, 0), () => void this.wake());
-  }
-
-  async #change(work: Promise<unknown>) {
-    try {
-      await work;
-    } finally {
-      this.#publish();
-      this.#parts.tabs.announceChange();
-    }
+  #announce() {
+    this.#publish();
+    this.#parts.tabs.announceChange();
   }
 
   #publish() {
@@ -239,10 +144,10 @@ export class UploadQueue {
       ([name, entry]): QueuedFile => ({
         ...entry,
         name,
-        status: name === this.#uploading ? 'uploading' : entry.status,
+        status: name === this.#sender.uploading ? 'uploading' : entry.status,
       }),
     );
-    this.#state = { loaded: true, files, deleting, renamed: this.#renamed };
+    this.#state = { loaded: true, files, deleting, renamed: this.#sender.renamed };
     for (const listener of this.#listeners) listener();
   }
 }

@@ -1,23 +1,19 @@
 import { type Remote, wrap } from 'comlink';
-import type { analyseFile } from './analyse-file.ts';
+import { analyseFile } from './analyse-file.ts';
 
-let worker: { analyse: Remote<typeof analyseFile>; failed: Promise<never> } | undefined;
+let worker: { analyse: Remote<typeof analyseFile>; failed: Promise<unknown> } | undefined;
 
 /** Fetches and starts the worker, which must happen while there is still a network. */
 export function prepareAnalyser() {
-  if (worker) return worker;
-  const thread = new Worker(new URL('./analyser.worker', window.location.href));
-  const failed = new Promise<never>((_, reject) => {
-    thread.onerror = () => reject(new Error('The analysis could not be loaded.'));
-  });
-  failed.catch(() => {
-    worker = undefined;
-  });
-  worker = { analyse: wrap(thread), failed };
+  if (!worker) {
+    const thread = new Worker(new URL('./analyser.worker', window.location.href));
+    worker = { analyse: wrap(thread), failed: new Promise((resolve) => thread.addEventListener('error', resolve)) };
+  }
   return worker;
 }
 
+/** If the network went before the worker had loaded, the page does the work itself. */
 export function analyseInBackground(...input: Parameters<typeof analyseFile>) {
   const { analyse, failed } = prepareAnalyser();
-  return Promise.race([analyse(...input), failed]);
+  return Promise.race([analyse(...input), failed.then(() => analyseFile(...input))]);
 }
