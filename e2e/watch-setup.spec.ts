@@ -12,8 +12,8 @@ test('acceptance 5: a low limit above the high one shows an error and sends noth
   await page.getByLabel('Low limit').fill('20');
   await page.getByLabel('High limit').fill('15');
   await button(page, 'Send to watch').click();
-  await expect(page.getByText('The low limit must be less than the high limit.')).toBeVisible();
-  await expect(page.getByText(/^Nothing was sent/)).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText('The low limit must be less than the high limit.');
+  await expect(page.getByText(/^Nothing was sent. The low limit/)).toBeInViewport();
   await expectAccessible(page);
 
   await page.getByLabel('Low limit').fill(' 9,5');

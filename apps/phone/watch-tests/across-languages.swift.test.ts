@@ -64,6 +64,14 @@ test("a ride goes through the Swift recorder and the phone's queue to the server
   assertNear(watch.maxSpeedMs, analysis.maxSpeedMs, 0.05, 'maximum on the wrist');
 });
 
+test('a disk that is full for a while warns the rider once, and costs nothing', async () => {
+  const { recording } = simulateRide({ seed: 1, startedAt, durationS: 60 });
+  const trouble = [event('diskFull', 1, 5000), event('diskFreed', 40_000)];
+  const watch = await rideSwiftWatch(startedAt, [...eventsOf(recording), ...trouble]);
+  assert.deepEqual(watch.haptics, ['start', 'trouble', 'stop']);
+  assert.deepEqual(decodeSessionFile(Buffer.from(watch.sentFiles[0], 'base64')).points, recording.points);
+});
+
 test("acceptance 6: three pages from the phone's form are three pages in Swift, as its preview shows them", async () => {
   const pages = [WATCH_FIELDS.slice(0, 4), WATCH_FIELDS.slice(4, 8), WATCH_FIELDS.slice(8)];
   const draft = setupSchema.parse({ ...valuesOf(DEFAULT_WATCH_CONFIG, 'kn'), pages, alertHigh: '12,5' });

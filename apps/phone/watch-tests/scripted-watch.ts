@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import type { Recording } from '@pumpfoil/core/recording/recording';
 
 interface Event {
-  kind: 'fix' | 'heartRate' | 'accel' | 'tick' | 'pause' | 'resume' | 'crash';
+  kind: 'fix' | 'heartRate' | 'accel' | 'tick' | 'pause' | 'resume' | 'crash' | 'diskFull' | 'diskFreed';
   t: number;
   values: number[];
 }

@@ -24,12 +24,14 @@ export function DeliveryNote({ form }: { form: SetupForm }) {
 
 function useNote({
   submitCount,
-  isValid,
+  errors,
   hasUnsent,
   sentVersion: version,
 }: SetupForm): { text: string; color: ColorName } | null {
   const status = useWatchStatus();
-  if (submitCount > 0 && !isValid) return { text: t('invalid'), color: 'danger' };
+  // Repeated here, because the input at fault may be scrolled out of view.
+  const reason = [errors.alertLow, errors.alertHigh, errors.bandLimits].flat().find(Boolean);
+  if (submitCount > 0 && reason) return { text: t('invalid', { reason }), color: 'danger' };
   if (hasUnsent) return { text: t('unsent'), color: 'muted' };
   if (version === undefined) return null;
   if (Platform.OS !== 'ios') return { text: t('needsIphone', { version }), color: 'muted' };

@@ -1,5 +1,6 @@
+import type { Units } from '@pumpfoil/core/api/user';
 import { DEFAULT_WATCH_CONFIG, MAX_LIMIT_MS, watchConfigSchema } from '@pumpfoil/core/watch/config';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { watchLink } from '../../../modules/watch-link';
 import { createFormat } from '../../i18n/format.ts';
 import { useStored } from '../../platform/storage';
@@ -17,14 +18,12 @@ export function useSetupForm() {
   const updateRider = useUpdateRider();
   const lastSent = useMemo(() => storage.item('watch-config', watchConfigSchema), [storage]);
   const sent = useStored(lastSent);
-  const [units, setUnits] = useState(rider.units);
-  const { speedUnit } = createFormat(units);
 
   const form = useForm({
     schema: setupSchema,
     initialValues: valuesOf(sent ?? DEFAULT_WATCH_CONFIG, rider.units),
     messages: {
-      out_of_range: t('outOfRange', { max: speedText(units, MAX_LIMIT_MS), unit: speedUnit }),
+      out_of_range: t('outOfRange', { kmh: speedText('kmh', MAX_LIMIT_MS), kn: speedText('kn', MAX_LIMIT_MS) }),
       low_not_below_high: t('lowNotBelowHigh'),
       not_below_next: t('notBelowNext'),
     },
@@ -36,15 +35,11 @@ export function useSetupForm() {
     },
   });
 
-  function changeUnits(chosen: typeof units) {
-    setUnits(chosen);
-    void form.setValues(inUnits(form.values, chosen));
-  }
-
+  const { units } = form.values;
   return {
     ...form,
-    speedUnit,
-    changeUnits,
+    speedUnit: createFormat(units).speedUnit,
+    changeUnits: (chosen: Units) => void form.setValues(inUnits(form.values, chosen)),
     sentVersion: sent?.version,
     /** The units may also have been changed elsewhere since the last send. */
     hasUnsent: form.dirty || units !== (sent ?? DEFAULT_WATCH_CONFIG).units,

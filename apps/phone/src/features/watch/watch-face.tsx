@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   label: { fontFamily: fonts.condensed, fontSize: 12, lineHeight: 14, color: FACE.label },
   value: { fontFamily: fonts.condensedBold, fontVariant: ['tabular-nums'] },
   large: { fontSize: 72, lineHeight: 74 },
-  small: { fontSize: 36, lineHeight: 42 },
+  small: { fontSize: 33, lineHeight: 40 },
 });
