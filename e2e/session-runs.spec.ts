@@ -39,6 +39,7 @@ test('tapping a run brings map and chart to it, and dragging on the chart follow
   await dragTo(0.3);
   await expect(readout).toContainText(/1\d\.\d\skm\/h.*\d+\sbpm.*\d+\s\/min/);
   const before = await marker.boundingBox();
+  await dragTo(1.01);
   await dragTo(1.04);
   await page.mouse.up();
   const seconds = Math.round(best.durationS);
@@ -46,6 +47,8 @@ test('tapping a run brings map and chart to it, and dragging on the chart follow
   await expect(marker).toBeInViewport();
   expect(await marker.boundingBox()).not.toEqual(before);
   await expectAccessible(page);
+  // A finger that moves up or down on the chart still scrolls the screen.
+  await expect(chart(page)).toHaveCSS('touch-action', 'pan-y');
 
   const [step, neighbour] = number > 1 ? ['Previous run', number - 1] : ['Next run', 2];
   await page.getByRole('button', { name: step }).click();

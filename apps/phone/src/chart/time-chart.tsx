@@ -1,7 +1,14 @@
 import type { Span } from '@pumpfoil/core/recording/recording';
 import { type ReactNode, useMemo, useState } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
-import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  type PanGestureConfig,
+  type TapGestureConfig,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import { useFormat } from '../features/auth/account';
 import { Text } from '../ui/text';
 import { HAIRLINE, makeStyles, space, useTheme } from '../ui/theme';
@@ -27,6 +34,9 @@ const TIME_LABEL_WIDTH = 56;
 const DRAG_SLOP = 8;
 const MAX_LABEL_SCALE = 1.15;
 
+/** In browsers a gesture forgets the detector's `touchAction` when it renders again, so it carries its own. */
+type Scrollable = { touchAction: 'pan-y' };
+
 const percent = (share: number): DimensionValue => `${share * 100}%`;
 
 /** Lines over time. The axes are ordinary text, so they need no font in Skia and show before it has loaded. */
@@ -41,16 +51,20 @@ export function TimeChart({ label, span, lanes, band, onScrub, children }: TimeC
     const share = Math.min(1, Math.max(0, x / width));
     onScrub?.(span.startT + share * (span.endT - span.startT));
   };
-  const gesture = useCompetingGestures(
-    usePanGesture({
-      runOnJS: true,
-      activeOffsetX: [-DRAG_SLOP, DRAG_SLOP],
-      failOffsetY: [-DRAG_SLOP, DRAG_SLOP],
-      onUpdate: scrub,
-      onDeactivate: scrub,
-    }),
-    useTapGesture({ runOnJS: true, maxDistance: DRAG_SLOP, onActivate: scrub }),
-  );
+  const drag: PanGestureConfig & Scrollable = {
+    runOnJS: true,
+    touchAction: 'pan-y',
+    activeOffsetX: [-DRAG_SLOP, DRAG_SLOP],
+    failOffsetY: [-DRAG_SLOP, DRAG_SLOP],
+    onUpdate: scrub,
+  };
+  const tap: TapGestureConfig & Scrollable = {
+    runOnJS: true,
+    touchAction: 'pan-y',
+    maxDistance: DRAG_SLOP,
+    onActivate: scrub,
+  };
+  const gesture = useCompetingGestures(usePanGesture(drag), useTapGesture(tap));
 
   const tickLabel = { variant: 'caption', color: 'muted', maxFontSizeMultiplier: MAX_LABEL_SCALE } as const;
   return (

@@ -51,6 +51,7 @@ export function MapEngine({ label, bounds, sources = [], embedded, onPress, onVi
       rotateEnabled={false}
       pitchEnabled={false}
       scrollEnabled={!embedded}
+      requestDisallowInterceptTouchEvent={!embedded}
       scaleBarPosition={{ top: 8, left: 8 }}
       onPress={({ geometry }) => onPress?.([geometry.coordinates[0], geometry.coordinates[1]])}
       onMapIdle={(state) => onViewportChange?.(viewportOf(state))}

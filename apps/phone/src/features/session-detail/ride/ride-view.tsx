@@ -1,5 +1,5 @@
 import type { Span } from '@pumpfoil/core/recording/recording';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { Screen } from '../../../ui/screen';
 import { space } from '../../../ui/theme';
@@ -46,10 +46,14 @@ export function RideView(props: RideViewProps) {
     selectedT === null ? undefined : [...ride.runs, ...ride.rejected].find((span) => contains(span, selectedT));
   const charted = useMemo((): Span => selected ?? wholeSpanOf(ride.track), [selected, ride.track]);
 
-  const select = ({ startT, endT }: Stretch) => {
-    setSelectedT((startT + endT) / 2);
-    scroll.current?.scrollTo({ y: status ? mapTop.current : 0 });
-  };
+  const underStatus = Boolean(status);
+  const select = useCallback(
+    ({ startT, endT }: Stretch) => {
+      setSelectedT((startT + endT) / 2);
+      scroll.current?.scrollTo({ y: underStatus ? mapTop.current : 0 });
+    },
+    [underStatus],
+  );
   const lists = { selected, onSelect: select, verdicts };
 
   return (
@@ -74,7 +78,7 @@ export function RideView(props: RideViewProps) {
           {hasTrack(ride) && <RideChart ride={ride} span={charted} zoomed={selected !== undefined} />}
         </View>
         {selected ? <StretchFigures stretch={selected} runActions={runActions} /> : underHeadline}
-        {ride.runs.length > 0 && <RunTable runs={ride.runs} stats={ride.stats} {...lists} />}
+        <RunTable runs={ride.runs} stats={ride.stats} {...lists} />
         {ride.rejected.length > 0 && <RejectedList rejected={ride.rejected} {...lists} />}
         <FigureGroups stats={ride.stats} underEffort={underEffort} />
         {children}

@@ -4,7 +4,7 @@ import { t as figureLabel } from '../figures/strings.ts';
 import type { RideRun, RideStats } from '../ride/ride.ts';
 import { t } from './strings.ts';
 
-interface RunColumn {
+export interface RunColumn {
   heading: string;
   value(run: RideRun): string;
   /** The cell with its name and unit, for screen readers. */
