@@ -18,5 +18,5 @@ test('the flat map agrees with the globe nearby', () => {
     assert.ok(Math.hypot(back.eastM - eastM, back.northM - northM) < 0.001);
     assert.ok(Math.abs(distanceM(origin, position) - Math.hypot(eastM, northM)) < 0.2);
   });
-  fc.assert(property, { seed: 1 });
+  return fc.assert(property, { seed: 1 });
 });

@@ -1,6 +1,6 @@
 import type { Header, Span } from '../recording/recording.ts';
-import { firstIndex, largest, ratio, sum } from './numbers.ts';
-import { intersection, lengthMs, reachingInto } from './spans.ts';
+import { largest, ratio, sum } from './numbers.ts';
+import { intersection, lengthMs, reachingInto, spanAt } from './spans.ts';
 
 /** The sensor drops out in water, so a reading stands for this long at most. */
 const EXPIRY_MS = 10_000;
@@ -40,10 +40,7 @@ function withoutStuck(readings: Reading[]): Reading[] {
   });
 }
 
-export function bpmAt(pulse: Pulse[], t: number): number | null {
-  const reading = pulse[firstIndex(pulse, ({ endT }) => endT > t)];
-  return reading && reading.startT <= t ? reading.bpm : null;
-}
+export const bpmAt = (pulse: Pulse[], t: number): number | null => spanAt(pulse, t)?.bpm ?? null;
 
 /** The average is over time, since watches read more often during effort. */
 export function heartRateIn(pulse: Pulse[], span: Span): { avgHr: number | null; maxHr: number | null } {

@@ -6,7 +6,7 @@ import { speedMsFrom } from '../units.ts';
 export const MAX_FOIL_SPEED_MS = speedMsFrom('kmh', 35);
 
 /** 99% of runs average under 18.6 km/h. */
-export const MAX_FOIL_AVERAGE_MS = speedMsFrom('kmh', 27);
+export const MAX_AVERAGE_SPEED_MS = speedMsFrom('kmh', 27);
 
 /** A submerged watch reports up to 11 km/h, while the median run averages 13.4. */
 export const MAX_JITTER_SPEED_MS = speedMsFrom('kmh', 11);

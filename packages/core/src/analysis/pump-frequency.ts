@@ -1,15 +1,15 @@
 import { firstIndex, rounded } from './numbers.ts';
 import type { Stretch } from './runs/stretch.ts';
+import { spanAt } from './spans.ts';
 
 const WINDOW_MS = 10_000;
 
 /** Pumps per second over the 10 s around `t`, as far as the run and its acceleration reach. Null off the foil. */
 export function pumpHzAt(runs: Stretch[], t: number): number | null {
-  const run = runs[firstIndex(runs, ({ endT }) => endT >= t)];
-  if (!run?.strokes || t < run.startT) return null;
-  const { covered, pumpTimes, periodMs } = run.strokes;
-  const piece = covered[firstIndex(covered, ({ endT }) => endT >= t)];
-  if (!piece || t < piece.startT) return null;
+  const strokes = spanAt(runs, t)?.strokes;
+  const piece = strokes && spanAt(strokes.covered, t);
+  if (!piece) return null;
+  const { pumpTimes, periodMs } = strokes;
   if (periodMs === null) return 0;
   const startT = Math.max(piece.startT, t - WINDOW_MS / 2);
   const endT = Math.min(piece.endT, t + WINDOW_MS / 2);

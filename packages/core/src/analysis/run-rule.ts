@@ -16,8 +16,8 @@ export interface FixRange {
  * It ends before the first of those that stay under the end speed for `foilEndS`, before a long gap, or with the series.
  */
 export function findFastStretches({ t, speedMs }: SpeedSeries, thresholds: Thresholds): FixRange[] {
-  const startMs = speedMsFrom('kmh', thresholds.foilStartKmh);
-  const endMs = speedMsFrom('kmh', thresholds.foilEndKmh);
+  const startSpeedMs = speedMsFrom('kmh', thresholds.foilStartKmh);
+  const endSpeedMs = speedMsFrom('kmh', thresholds.foilEndKmh);
   const stretches: FixRange[] = [];
   let open: FixRange | null = null;
   let turningSince = -1;
@@ -26,7 +26,7 @@ export function findFastStretches({ t, speedMs }: SpeedSeries, thresholds: Thres
       open = null;
       turningSince = -1;
     }
-    if (open ? speedMs[i] >= endMs : speedMs[i] < startMs) {
+    if (open ? speedMs[i] >= endSpeedMs : speedMs[i] < startSpeedMs) {
       if (open) open.last = i;
       turningSince = -1;
       continue;

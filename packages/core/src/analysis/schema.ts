@@ -4,13 +4,8 @@ import { spanSchema } from '../recording/recording.ts';
 /** What could not be measured is null, never 0. */
 const measured = z.number().nullable();
 
-/** One foiling phase with its glides. */
-export const runSchema = spanSchema.extend({
-  durationS: z.number(),
-  distM: z.number(),
-  avgSpeedMs: z.number(),
-  maxSpeedMs: z.number(),
-  max3sSpeedMs: z.number(),
+/** What the wrist and the pulse say, of a run or of the whole session. */
+const bodyFigures = {
   pumpCount: measured,
   avgPumpHz: measured,
   distPerPumpM: measured,
@@ -18,6 +13,16 @@ export const runSchema = spanSchema.extend({
   longestGlideS: measured,
   avgHr: measured,
   maxHr: measured,
+};
+
+/** One foiling phase with its glides. */
+export const runSchema = spanSchema.extend({
+  durationS: z.number(),
+  distM: z.number(),
+  avgSpeedMs: z.number(),
+  maxSpeedMs: z.number(),
+  max3sSpeedMs: z.number(),
+  ...bodyFigures,
   /** Rejected by the analysis, but counted because the rider said so. */
   forced: z.boolean(),
 });
@@ -50,13 +55,7 @@ export const statsSchema = z.object({
   avgSpeedMs: measured,
   maxSpeedMs: measured,
   max3sSpeedMs: measured,
-  pumpCount: measured,
-  avgPumpHz: measured,
-  distPerPumpM: measured,
-  glideCount: measured,
-  longestGlideS: measured,
-  avgHr: measured,
-  maxHr: measured,
+  ...bodyFigures,
   /** Needs a foil and a weight, so only the server fills it in. */
   powerW: measured,
   runCount: z.number(),

@@ -41,8 +41,17 @@ export const reachingInto = <Item extends Span>(spans: Item[], window: Span): It
 export const clipped = (spans: Span[], window: Span): Span[] =>
   reachingInto(spans, window).map((span) => intersection(span, window));
 
-/** Whether one of the ordered spans holds all of `window`. */
-export function holds(spans: Span[], window: Span): boolean {
-  const span = spans[firstIndex(spans, ({ endT }) => endT >= window.endT)];
-  return span !== undefined && span.startT <= window.startT;
+/** Of ordered spans, the one that `t` falls in. It is asked for every point, so its search allocates nothing. */
+export function spanAt<Item extends Span>(spans: Item[], t: number): Item | undefined {
+  for (let low = 0, high = spans.length; low < high; ) {
+    const middle = (low + high) >> 1;
+    if (t < spans[middle].startT) high = middle;
+    else if (t >= spans[middle].endT) low = middle + 1;
+    else return spans[middle];
+  }
+  return undefined;
 }
+
+/** Whether one of the ordered spans holds all of `window`. */
+export const holds = (spans: Span[], { startT, endT }: Span): boolean =>
+  endT <= (spanAt(spans, startT)?.endT ?? -Infinity);

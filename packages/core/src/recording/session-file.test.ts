@@ -81,7 +81,7 @@ test('any recording comes back as it was written', () => {
   const property = fc.property(recordings, (recording) => {
     assert.deepEqual(decodeSessionFile(encodeSessionFile(recording)), recording);
   });
-  fc.assert(property, { seed: 1 });
+  return fc.assert(property, { seed: 1 });
 });
 
 test('a changed or shortened file is refused, and with a fresh checksum it is refused or analysed', () => {
@@ -97,5 +97,5 @@ test('a changed or shortened file is refused, and with a fresh checksum it is re
       }
     }
   });
-  fc.assert(property, { seed: 1, numRuns: 1000 });
+  return fc.assert(property, { seed: 1, numRuns: 1000 });
 });

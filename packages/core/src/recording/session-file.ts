@@ -17,12 +17,22 @@ const WORD_BYTES = 4;
 const HEADER_OFFSET = 8;
 const BLOCK_HEAD_BYTES = 8;
 const SAMPLE_BYTES = 6;
+const CHECKSUM_SLICE_BYTES = 5000;
 /** Five a second for the longest recording. Each costs far more memory than its 8 bytes in the file. */
 const MAX_BLOCKS = MAX_RECORDING_MS / 200;
 
-const checksum = (bytes: Uint8Array) => CRC32.buf(bytes.subarray(0, -WORD_BYTES)) >>> 0;
 const damaged = (why: string) => new FileError('file_damaged', `The session file is damaged: ${why}.`);
 const magicOf = (bytes: Uint8Array) => String.fromCharCode(...bytes.subarray(0, MAGIC.length));
+
+/** Of all but the last word. In one long call the engine never settles on fast code for it, and takes twice the time. */
+function checksum(bytes: Uint8Array): number {
+  const body = bytes.subarray(0, -WORD_BYTES);
+  let crc = 0;
+  for (let at = 0; at < body.length; at += CHECKSUM_SLICE_BYTES) {
+    crc = CRC32.buf(body.subarray(at, at + CHECKSUM_SLICE_BYTES), crc);
+  }
+  return crc >>> 0;
+}
 
 export const isSessionFile = (bytes: Uint8Array): boolean => magicOf(bytes).startsWith(FAMILY);
 

@@ -1,3 +1,4 @@
+import { rounded } from '../analysis/numbers.ts';
 import { type Position, positionAt } from '../geo.ts';
 import type { TrackPoint } from '../recording/recording.ts';
 import { type Motion, momentAt } from './motion.ts';
@@ -6,8 +7,6 @@ import type { Random } from './random.ts';
 /** A receiver's position error wanders slowly: this much of it is left a second later. */
 const ERROR_MEMORY = 0.97;
 const SPEED_NOISE_MS = 0.12;
-
-const rounded = (value: number, scale: number) => Math.round(value * scale) / scale;
 
 /** One fix a second. `faultiness` scales how often the fix is lost or the speed bursts; 1 is an ordinary watch. */
 export function measureGps(random: Random, motion: Motion, origin: Position, durationS: number, faultiness: number) {

@@ -6,9 +6,9 @@ import type { Rider } from './rider.ts';
 
 const DOCK: Offset = { eastM: 0, northM: 0 };
 /** A foil flies from about this speed. */
-const FLYING_MS = 2.25;
-const TOUCHDOWN_MS = 2;
-const SWIM_MS = 0.8;
+const FLYING_SPEED_MS = 2.25;
+const TOUCHDOWN_SPEED_MS = 2;
+const SWIM_SPEED_MS = 0.8;
 const MAX_TURN_RAD_PER_S = 0.55;
 /** A rider turns toward the next mark when this close to one. */
 const MARK_REACHED_M = 9;
@@ -55,7 +55,7 @@ export class Ride {
   #jump(speedMs: number): void {
     this.#now = { ...this.#now, headingRad: this.#offshoreRad + this.#random.between(-0.5, 0.5) };
     do this.#step('jump', speedMs, 1.6);
-    while (this.#now.speedMs < Math.min(FLYING_MS, 0.6 * speedMs));
+    while (this.#now.speedMs < Math.min(FLYING_SPEED_MS, 0.6 * speedMs));
   }
 
   #failStart(): void {
@@ -84,7 +84,7 @@ export class Ride {
       if (goesOn(8) && this.#marks.length > 2) this.#interrupt();
     }
     do this.#step('fall', 0, 0.7);
-    while (this.#now.speedMs >= FLYING_MS);
+    while (this.#now.speedMs >= FLYING_SPEED_MS);
     const flown = this.#motion.moments.slice(startT / STEP_MS);
     this.#motion.runs.push({ startT, endT: this.#t, distM: flown.reduce((sum, at) => sum + at.speedMs * STEP_S, 0) });
     this.#hold('fall', 2.5, 0, 0.6);
@@ -94,10 +94,10 @@ export class Ride {
   #interrupt(): void {
     if (this.#random.chance(0.55)) {
       const startT = this.#t;
-      this.#hold('glide', this.#random.between(2.4, 4.5), FLYING_MS, 6);
+      this.#hold('glide', this.#random.between(2.4, 4.5), FLYING_SPEED_MS, 6);
       this.#motion.glides.push({ startT, endT: this.#t });
     } else if (this.#random.chance(0.2)) {
-      for (let strokes = 0; strokes < 4; strokes++) this.#stroke(TOUCHDOWN_MS, 0.6);
+      for (let strokes = 0; strokes < 4; strokes++) this.#stroke(TOUCHDOWN_SPEED_MS, 0.6);
     }
   }
 
@@ -117,7 +117,7 @@ export class Ride {
     while (Math.hypot(this.#now.eastM, this.#now.northM) > 1.5) {
       this.#marks = [];
       this.#now = { ...this.#now, headingRad: this.#bearingTo(DOCK) + 0.3 * Math.sin(this.#t / 7000) };
-      this.#step('swim', SWIM_MS, 2);
+      this.#step('swim', SWIM_SPEED_MS, 2);
     }
   }
 
@@ -128,7 +128,7 @@ export class Ride {
   /** Speed closes in on `towardMs` with the time constant `lagS`. */
   #step(activity: Activity, towardMs: number, lagS: number): void {
     const speedMs = this.#now.speedMs + ((towardMs - this.#now.speedMs) * STEP_S) / lagS;
-    const headingRad = this.#now.headingRad + (speedMs > TOUCHDOWN_MS ? this.#steer() * STEP_S : 0);
+    const headingRad = this.#now.headingRad + (speedMs > TOUCHDOWN_SPEED_MS ? this.#steer() * STEP_S : 0);
     const eastM = this.#now.eastM + speedMs * STEP_S * Math.sin(headingRad);
     const northM = this.#now.northM + speedMs * STEP_S * Math.cos(headingRad);
     this.#now = { activity, speedMs, headingRad, eastM, northM };

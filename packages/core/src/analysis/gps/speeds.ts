@@ -4,7 +4,7 @@ import type { FixRange } from '../run-rule.ts';
 import { chordSpeedMs, type Path, swerveAt } from './path.ts';
 
 /** The hardest dock start gains this much in a second. */
-const MAX_GAIN_MS = 2;
+const MAX_SPEED_GAIN_MS = 2;
 /** Half a g: more than a foil turns or brakes with, and more than the noise of good fixes. */
 const MAX_SWERVE_MS2 = 5;
 /** Speed bursts last up to 6 s. Holes up to this length are filled from the speeds on both sides. */
@@ -41,12 +41,16 @@ export function measureSpeeds(fixes: TrackPoint[], path: Path): Speeds {
 
 /** A burst is a speed that neither follows from the one before nor shows in the positions. */
 function takeReceiverSpeeds({ speedMs, source }: Speeds, fixes: TrackPoint[], path: Path, leg: FixRange): void {
-  let believedMs = 0;
+  let believedSpeedMs = 0;
   for (let i = leg.first; i <= leg.last; i++) {
-    const reportedMs = fixes[i].speedMs;
-    if (reportedMs === null || reportedMs < 0) continue;
-    if (reportedMs > believedMs + MAX_GAIN_MS && reportedMs > positionSpeedMs(path, leg, i) + MAX_GAIN_MS) continue;
-    speedMs[i] = believedMs = reportedMs;
+    const reportedSpeedMs = fixes[i].speedMs;
+    if (reportedSpeedMs === null || reportedSpeedMs < 0) continue;
+    if (
+      reportedSpeedMs > believedSpeedMs + MAX_SPEED_GAIN_MS &&
+      reportedSpeedMs > positionSpeedMs(path, leg, i) + MAX_SPEED_GAIN_MS
+    )
+      continue;
+    speedMs[i] = believedSpeedMs = reportedSpeedMs;
     source[i] = Source.receiver;
   }
   bridgeHoles(speedMs, path.t, leg);
@@ -74,11 +78,11 @@ function positionSpeedMs(path: Path, { first, last }: FixRange, i: number): numb
   const after = chordSpeedMs(path, i, to);
   // A chord this long would cut corners.
   if (path.t[to] - path.t[from] > 2 * SPARSE_STEP_MS) return (before + after) / 2;
-  const pastMs = chordSpeedMs(path, from, to);
-  if (from === first || to === last) return pastMs;
+  const pastSpeedMs = chordSpeedMs(path, from, to);
+  if (from === first || to === last) return pastSpeedMs;
   const steps = [chordSpeedMs(path, from - 1, from), before, after, chordSpeedMs(path, to, to + 1)];
-  const medianMs = (sum(steps) - Math.min(...steps) - Math.max(...steps)) / 2;
-  return pastMs > LEAP_FACTOR * medianMs ? medianMs : pastMs;
+  const medianSpeedMs = (sum(steps) - Math.min(...steps) - Math.max(...steps)) / 2;
+  return pastSpeedMs > LEAP_FACTOR * medianSpeedMs ? medianSpeedMs : pastSpeedMs;
 }
 
 function bridgeHoles(speedMs: Float64Array, t: Float64Array, { first, last }: FixRange): void {

@@ -5,19 +5,19 @@ import type { Thresholds } from '../thresholds.ts';
 /** Faster receivers are thinned to about a fix a second: closer fixes differ mostly by noise. */
 const MIN_INTERVAL_MS = 700;
 /** Nobody stays on the very same spot at this speed. */
-const MOVING_MS = 1.5;
+const MOVING_SPEED_MS = 1.5;
 /** 250 km/h, with some room for the error of the fixes themselves. */
-const MAX_TRAVEL_MS = 70;
+const MAX_TRAVEL_SPEED_MS = 70;
 const POSITION_ERROR_M = 10;
 /** A leap out and straight back is a spike from this speed on. */
-const SPIKE_MS = 10;
+const SPIKE_SPEED_MS = 10;
 /** A part of the track that cannot be reached from the rest is kept if it has this many fixes and goes somewhere. */
 const MIN_ISLAND_FIXES = 60;
 
 const secondsBetween = (a: TrackPoint, b: TrackPoint) => Math.abs(b.t - a.t) / 1000;
 
 export const isReachable = (lengthM: number, seconds: number): boolean =>
-  lengthM <= MAX_TRAVEL_MS * seconds + POSITION_ERROR_M;
+  lengthM <= MAX_TRAVEL_SPEED_MS * seconds + POSITION_ERROR_M;
 
 const canReach = (a: TrackPoint, b: TrackPoint) => isReachable(distanceM(a, b), secondsBetween(a, b));
 
@@ -54,9 +54,9 @@ function withoutFrozen(fixes: TrackPoint[]): TrackPoint[] {
     while (next < fixes.length && fixes[next].lat === fix.lat && fixes[next].lon === fix.lon) next++;
     if (next === i + 1) continue;
     const after = fixes[next];
-    if (after && distanceM(fix, after) > MOVING_MS * secondsBetween(fix, after) + POSITION_ERROR_M / 2) continue;
+    if (after && distanceM(fix, after) > MOVING_SPEED_MS * secondsBetween(fix, after) + POSITION_ERROR_M / 2) continue;
     for (let repeat = i + 1; repeat < next; repeat++) {
-      if ((fixes[repeat].speedMs ?? 0) < MOVING_MS) kept.push(fixes[repeat]);
+      if ((fixes[repeat].speedMs ?? 0) < MOVING_SPEED_MS) kept.push(fixes[repeat]);
     }
   }
   return kept;
@@ -68,7 +68,7 @@ function withoutSpikes(fixes: TrackPoint[]): TrackPoint[] {
     const before = fixes[i - 1];
     const after = fixes[i + 1];
     const outM = distanceM(before, fix);
-    if (outM < SPIKE_MS * secondsBetween(before, fix)) return true;
+    if (outM < SPIKE_SPEED_MS * secondsBetween(before, fix)) return true;
     return Math.min(outM, distanceM(fix, after)) < distanceM(before, after) + POSITION_ERROR_M;
   });
 }

@@ -1,7 +1,7 @@
 import { type CleanTrack, fixesIn } from '../gps/clean-track.ts';
 import { chordM, chordSpeedMs } from '../gps/path.ts';
 import { Source } from '../gps/speeds.ts';
-import { holds, merged, widened } from '../spans.ts';
+import { holds, merged, spanAt, widened } from '../spans.ts';
 import { findImpacts } from '../wrist/impacts.ts';
 import type { Evidence, Stretch } from './stretch.ts';
 
@@ -20,16 +20,19 @@ const MOVED_SPEED_MS = 1;
 /** The times of the starts that did not become runs: by the wrist where it was recorded, else by the track. */
 export function findFailedStarts({ track, wrist, onLand }: Evidence, stretches: Stretch[]): number[] {
   if (onLand) return [];
-  const felt = (t: number) => holds(wrist.covered, { startT: t, endT: t });
-  const jumps = findImpacts(wrist).filter((t) => felt(t) && leavesTheDock(track, t));
-  const launches = findLaunches(track).filter((t) => !felt(t));
+  const felt = (t: number) => spanAt(wrist.covered, t) !== undefined;
   const explained = merged(
     stretches.filter(({ rejection }) => rejection !== 'gps_drift').map((stretch) => widened(stretch, ATTEMPT_MS)),
   );
+  const jumps = wrist.blocks
+    .filter((block) => !holds(explained, block))
+    .flatMap(findImpacts)
+    .filter((t) => felt(t) && leavesTheDock(track, t));
+  const launches = findLaunches(track).filter((t) => !felt(t));
   return [...jumps, ...launches]
     .sort((a, b) => a - b)
     .filter((t, i, times) => i === 0 || t - times[i - 1] > ATTEMPT_MS)
-    .filter((t) => !holds(explained, { startT: t, endT: t }));
+    .filter((t) => !spanAt(explained, t));
 }
 
 function speedsIn(track: CleanTrack, startT: number, endT: number): Float64Array {

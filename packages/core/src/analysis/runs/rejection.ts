@@ -17,7 +17,7 @@ const SURROUNDINGS_MS = 6000;
 /** About as long as a red light. */
 const MAX_TRAFFIC_STOP_MS = 60_000;
 /** A dock start gains about 3 m/s in the 3 s around take-off; traffic that creeps on gains 2 at most. */
-const MIN_JUMP_GAIN_MS = 2.4;
+const JUMP_SPEED_GAIN_MS = 2.4;
 const JUMP = { beforeMs: 2000, afterMs: 1000 };
 
 /** Why a stretch is no run, if it is none. It arrives with the verdict of the track alone. */
@@ -63,6 +63,6 @@ export function spreadVehicles(track: CleanTrack, stretches: Stretch[]): Stretch
 
 function startsWithJump(track: CleanTrack, { first }: FixRange): boolean {
   const jump = fixesIn(track, { startT: track.t[first] - JUMP.beforeMs, endT: track.t[first] + JUMP.afterMs });
-  const standingMs = jump.first < first ? track.speedMs[jump.first] : 0;
-  return track.speedMs[jump.last] - standingMs >= MIN_JUMP_GAIN_MS;
+  const standingSpeedMs = jump.first < first ? track.speedMs[jump.first] : 0;
+  return track.speedMs[jump.last] - standingSpeedMs >= JUMP_SPEED_GAIN_MS;
 }

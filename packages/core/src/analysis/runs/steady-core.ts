@@ -57,16 +57,16 @@ export function steadyCore(track: CleanTrack, stretch: FixRange): FixRange {
  */
 export function withoutAftermath(track: CleanTrack, { first, last }: FixRange, thresholds: Thresholds): FixRange {
   const { t, speedMs, source, gapMs } = track;
-  const startMs = speedMsFrom('kmh', thresholds.foilStartKmh);
-  const endMs = speedMsFrom('kmh', thresholds.foilEndKmh);
+  const startSpeedMs = speedMsFrom('kmh', thresholds.foilStartKmh);
+  const endSpeedMs = speedMsFrom('kmh', thresholds.foilEndKmh);
   let flown = last;
   let heldMs = 0;
   for (let i = last; i > first; i--) {
     const known = source[i] !== Source.bridged;
     if (known && (speedMs[i] > MAX_JITTER_SPEED_MS || heldMs >= 1000 * thresholds.foilStartS)) break;
-    const interrupted = !known || speedMs[i] < endMs || t[i] - t[i - 1] > gapMs;
+    const interrupted = !known || speedMs[i] < endSpeedMs || t[i] - t[i - 1] > gapMs;
     if (interrupted) flown = i - 1;
-    heldMs = interrupted || speedMs[i] < startMs ? 0 : heldMs + t[i] - t[i - 1];
+    heldMs = interrupted || speedMs[i] < startSpeedMs ? 0 : heldMs + t[i] - t[i - 1];
   }
   return { first, last: flown };
 }

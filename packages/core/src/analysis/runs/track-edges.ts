@@ -22,10 +22,10 @@ export interface Edges {
 
 /** `room` is the time that neither a pause nor another stretch has a claim to. */
 export function edgesFromTrack(track: CleanTrack, fixes: FixRange, room: Span, thresholds: Thresholds): Edges {
-  const flyingMs = speedMsFrom('kmh', thresholds.foilStartKmh);
+  const flyingSpeedMs = speedMsFrom('kmh', thresholds.foilStartKmh);
   const inner = { startT: track.t[fixes.first], endT: track.t[fixes.last] };
-  const lead = reachBeyond(track, fixes.first, -1, flyingMs);
-  const tail = reachBeyond(track, fixes.last, 1, flyingMs);
+  const lead = reachBeyond(track, fixes.first, -1, flyingSpeedMs);
+  const tail = reachBeyond(track, fixes.last, 1, flyingSpeedMs);
   const reaching = (beforeMs: number, afterMs: number) => ({
     startT: Math.round(Math.max(room.startT, inner.startT - beforeMs)),
     endT: Math.round(Math.min(room.endT, inner.endT + afterMs)),
@@ -37,15 +37,20 @@ export function edgesFromTrack(track: CleanTrack, fixes: FixRange, room: Span, t
   };
 }
 
-/** How far it is from an outer fix to the next measured speed, and to where the speed probably crossed `flyingMs`. */
-function reachBeyond({ t, speedMs, source, intervalMs }: CleanTrack, inside: number, step: 1 | -1, flyingMs: number) {
+/** How far it is from an outer fix to the next measured speed, and to where the speed probably crossed `flyingSpeedMs`. */
+function reachBeyond(
+  { t, speedMs, source, intervalMs }: CleanTrack,
+  inside: number,
+  step: 1 | -1,
+  flyingSpeedMs: number,
+) {
   let outside = inside + step;
   while (source[outside] === Source.bridged) outside += step;
   const unknownMs = outside in t ? Math.abs(t[outside] - t[inside]) : Infinity;
   const crosses =
-    unknownMs <= NEIGHBOUR_INTERVALS * intervalMs && speedMs[outside] < Math.min(flyingMs, speedMs[inside]);
+    unknownMs <= NEIGHBOUR_INTERVALS * intervalMs && speedMs[outside] < Math.min(flyingSpeedMs, speedMs[inside]);
   const likelyMs = crosses
-    ? unknownMs * clamp((speedMs[inside] - flyingMs) / (speedMs[inside] - speedMs[outside]), 0, 1)
+    ? unknownMs * clamp((speedMs[inside] - flyingSpeedMs) / (speedMs[inside] - speedMs[outside]), 0, 1)
     : Math.min(unknownMs, intervalMs) / 2;
   return { unknownMs, likelyMs };
 }

@@ -1,5 +1,5 @@
 import { averageSpeedMs, type CleanTrack, spanOf } from '../gps/clean-track.ts';
-import { MAX_FOIL_AVERAGE_MS, MAX_FOIL_SPEED_MS, MAX_JITTER_SPEED_MS } from '../limits.ts';
+import { MAX_AVERAGE_SPEED_MS, MAX_FOIL_SPEED_MS, MAX_JITTER_SPEED_MS } from '../limits.ts';
 import type { FixRange } from '../run-rule.ts';
 import { lengthMs } from '../spans.ts';
 import type { Thresholds } from '../thresholds.ts';
@@ -29,7 +29,7 @@ export function judgeTrack(
   // A few seconds of it after a long run are the fix wandering off, and must not cost the rider the run.
   const tooFast =
     timeWhere(speeding) >= Math.max(MIN_SPEEDING_MS, Math.min(coreMs / 2, MAX_STEADY_DRIFT_MS)) ||
-    averageSpeedMs(track, coreMs >= MAX_STEADY_DRIFT_MS ? core : stretch) > MAX_FOIL_AVERAGE_MS;
+    averageSpeedMs(track, coreMs >= MAX_STEADY_DRIFT_MS ? core : stretch) > MAX_AVERAGE_SPEED_MS;
   if (tooFast) {
     const steadyMs = timeWhere((i) => isSteadyStep(track, stretch, i));
     if (steadyMs >= MIN_STEADY_SHARE * lengthMs(spanOf(track, stretch))) return 'vehicle';

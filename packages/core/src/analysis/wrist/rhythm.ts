@@ -73,11 +73,11 @@ function autocorrelation(heave: Heave, window: Span): number[] {
   return byLag;
 }
 
-/** Every second sample is enough for a signal that ends at 3 Hz. */
+/** Every third sample is enough for a signal that ends at 3 Hz. */
 function meanProduct(g: Float32Array, from: number, to: number, lag: number): number {
   let total = 0;
-  for (let i = from; i < to - lag; i += 2) total += g[i] * g[i + lag];
-  return total / Math.ceil((to - lag - from) / 2);
+  for (let i = from; i < to - lag; i += 3) total += g[i] * g[i + lag];
+  return total / Math.ceil((to - lag - from) / 3);
 }
 
 /** In samples, with a fraction. */
