@@ -11,7 +11,7 @@ import { t } from './strings.ts';
 export function NoRuns({ ride }: { ride: Ride }) {
   const format = useFormat();
   const { foilStartKmh, foilStartS } = useConfig().analysis;
-  const { startAttempts } = ride.stats;
+  const { startAttempts = 0 } = ride.stats;
   const speed = format.text(format.speed(speedMsFrom('kmh', foilStartKmh)));
   const sentences = [
     startAttempts > 0 && t('noRunsTries', { count: startAttempts }),

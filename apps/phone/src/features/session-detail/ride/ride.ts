@@ -5,7 +5,10 @@ import { greatest } from 'd3-array';
 /** What another rider may not see is left out, and then has no place on the screen. Null is shown as "no data". */
 type Withholding<Whole, Private extends keyof Whole> = Omit<Whole, Private> & Partial<Pick<Whole, Private>>;
 
-export type RideStats = Withholding<Stats, 'avgHr' | 'maxHr' | 'powerW'>;
+export type RideStats = Withholding<
+  Stats,
+  'avgHr' | 'maxHr' | 'powerW' | 'totalDistM' | 'totalTimeS' | 'gpsCoverage' | 'startAttempts' | 'startSuccesses'
+>;
 export type RideRun = Withholding<Run, 'avgHr' | 'maxHr' | 'forced'>;
 export type RideTrack = Withholding<Track, 'hr'>;
 

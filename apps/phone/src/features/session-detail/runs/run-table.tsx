@@ -29,10 +29,11 @@ export function RunTable({ runs, stats, selected, onSelect, verdicts }: RunTable
   const rows = runs
     .map((run, index) => ({ run, number: index + 1, selected: run === selected }))
     .filter((row) => showsAll || row.number <= FIRST_ROWS || row.run === best || row.selected);
-  const starts = t('starts', { successes: stats.startSuccesses, attempts: stats.startAttempts });
+  const { startSuccesses: successes = 0, startAttempts: attempts = 0 } = stats;
+  const starts = attempts > 0 && <Text variant="label">{t('starts', { successes, attempts })}</Text>;
 
   return (
-    <Section title={t('runs')} action={stats.startAttempts > 0 && <Text variant="label">{starts}</Text>}>
+    <Section title={t('runs')} action={starts}>
       <RunHeadings columns={columns} besideVerdicts={verdicts !== undefined} />
       {rows.map((row) => (
         <RunRow key={row.run.startT} {...row} best={best} columns={columns} onSelect={onSelect} verdicts={verdicts} />
