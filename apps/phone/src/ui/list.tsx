@@ -33,7 +33,9 @@ export function List<Item>({ onRefresh, header, footer, empty, onScroll, ...list
         offsetOnReturn > 0 && flashList.current?.scrollToOffset({ offset: offsetOnReturn, animated: false })
       }
       onScroll={(event) => {
-        offset.current = event.nativeEvent.contentOffset.y;
+        const { contentOffset, layoutMeasurement } = event.nativeEvent;
+        // A scroll's last event may come after the list is covered, and then reads zero.
+        if (layoutMeasurement.height > 0) offset.current = contentOffset.y;
         onScroll?.(event);
       }}
       // A new first row should come into view, not push the list past it.
