@@ -6,6 +6,8 @@ import { expect, expectAccessible, ride, test } from './support/fixtures.ts';
 import { expectAnalysed, importFiles } from './support/import.ts';
 import { countPixels, figure } from './support/session-detail.ts';
 
+const SKIA = '**/canvaskit.wasm';
+
 async function downloadBy(page, name: string | RegExp) {
   const [download] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name }).click()]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
@@ -79,9 +81,14 @@ test('a note outlives a failed save and a reload, and deleting asks first', asyn
   await expect(page.getByText('Session not found')).toBeVisible();
 });
 
-test('a session leaves as GPX, as its original file and as a picture', async ({ page, openApp, rider }) => {
+test('a session leaves as GPX, as its original file and, after a lost connection, as a picture', async ({
+  page,
+  openApp,
+  rider,
+}) => {
   const { bytes } = ride({ durationS: 600 });
   const { id } = await rider.addSession(bytes);
+  await page.route(SKIA, (route) => route.abort());
   await openApp(`sessions/${id}`);
 
   const gpx = await downloadBy(page, /^Export as GPX/);
@@ -90,6 +97,10 @@ test('a session leaves as GPX, as its original file and as a picture', async ({ 
   expect((await downloadBy(page, /^Export the original file/)).bytes.equals(bytes)).toBe(true);
 
   await page.getByRole('button', { name: /^Share a picture/ }).click();
+  const retry = page.getByRole('dialog').getByRole('button', { name: /Retry|Try again/ });
+  await expect(retry).toBeVisible();
+  await page.unroute(SKIA);
+  await retry.click();
   const preview = page.getByRole('dialog').locator('img');
   await expect.poll(() => countPixels(preview, RAMPS.light.speedMs)).toBeGreaterThan(100);
   await expectAccessible(page);
