@@ -92,10 +92,39 @@ CREATE TABLE "sessions" (
 	"raw_distance_m" double precision NOT NULL,
 	"foil_id" uuid,
 	"spot_id" uuid,
+	"lat" double precision,
+	"lon" double precision,
 	"note" text DEFAULT '' NOT NULL,
 	"shared" boolean DEFAULT false NOT NULL,
 	"overrides" json DEFAULT '[]'::json NOT NULL,
 	"inputs_id" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shared_figures" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"stats" json NOT NULL,
+	"outline" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "spot_bests" (
+	"user_id" uuid NOT NULL,
+	"spot_id" uuid NOT NULL,
+	"metric" text NOT NULL,
+	"year" smallint NOT NULL,
+	"value" double precision NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "spot_bests_user_id_spot_id_metric_year_pk" PRIMARY KEY("user_id","spot_id","metric","year")
+);
+--> statement-breakpoint
+CREATE TABLE "spots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"creator_id" uuid,
+	"name" text NOT NULL,
+	"folded_name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"retired" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "sign_in_links" ADD CONSTRAINT "sign_in_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -106,7 +135,19 @@ ALTER TABLE "session_figures" ADD CONSTRAINT "session_figures_session_id_session
 ALTER TABLE "session_figures" ADD CONSTRAINT "session_figures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_recordings" ADD CONSTRAINT "session_recordings_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_figures" ADD CONSTRAINT "shared_figures_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_bests" ADD CONSTRAINT "spot_bests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_bests" ADD CONSTRAINT "spot_bests_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_bests" ADD CONSTRAINT "spot_bests_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spots" ADD CONSTRAINT "spots_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rate_limits_resets_at" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "session_figures_user" ON "session_figures" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "sessions_history" ON "sessions" USING btree ("user_id","started_at","id");
+CREATE INDEX "sessions_history" ON "sessions" USING btree ("user_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_at_spot" ON "sessions" USING btree ("spot_id","shared","started_at","id");--> statement-breakpoint
+CREATE INDEX "spot_bests_ranking" ON "spot_bests" USING btree ("spot_id","metric","year","value");--> statement-breakpoint
+CREATE INDEX "spot_bests_session" ON "spot_bests" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "spots_position" ON "spots" USING btree ("lat","lon");--> statement-breakpoint
+CREATE INDEX "spots_name" ON "spots" USING btree ("folded_name","id");--> statement-breakpoint
+CREATE INDEX "spots_creator" ON "spots" USING btree ("creator_id");
