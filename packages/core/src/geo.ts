@@ -3,12 +3,12 @@ export interface Position {
   lon: number;
 }
 
-const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS = Math.PI / 180;
+export const EARTH_RADIUS_M = 6_371_008.8;
+export const RADIANS = Math.PI / 180;
 const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 /** The same meridian, between -180 and 180. */
-const wrapLon = (lon: number) => lon - 360 * Math.round(lon / 360);
+export const wrapLon = (lon: number) => lon - 360 * Math.round(lon / 360);
 
 /** Along the great circle, by the haversine formula. */
 export function distanceM(a: Position, b: Position): number {

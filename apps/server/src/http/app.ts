@@ -11,6 +11,8 @@ import { configRoutes } from '../config/routes.ts';
 import { readSecret } from '../secrets.ts';
 import type { Services } from '../services.ts';
 import { sessionRoutes } from '../sessions/routes.ts';
+import { sharingRoutes } from '../sharing/routes.ts';
+import { spotRoutes } from '../spots/routes.ts';
 import { serveWebApp } from '../web/web-app.ts';
 import { notFound, sendError } from './errors.ts';
 import { serveOpenApi } from './openapi.ts';
@@ -48,11 +50,13 @@ export async function createApp(services: Services, apple: Apple | undefined): P
   await serveOpenApi(app);
   await serveWebApp(app, settings.webDir);
 
-  const route = createRoute(app, guards);
+  const route = createRoute(app, guards, settings);
   configRoutes(route, services);
   authRoutes(route, services, tokens, apple);
   accountRoutes(route, services);
   sessionRoutes(route, services);
+  spotRoutes(route, services);
+  sharingRoutes(route, services);
   return app;
 }
 

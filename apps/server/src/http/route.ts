@@ -4,6 +4,8 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Guards } from '../auth/guards.ts';
 import type { Caller } from '../auth/tokens.ts';
+import type { Settings } from '../settings.ts';
+import { requireCommunity } from './community.ts';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : unknown;
 
@@ -52,7 +54,7 @@ function schemaOf(endpoint: Endpoint) {
   };
 }
 
-export function createRoute(app: FastifyInstance, guards: Guards): Route {
+export function createRoute(app: FastifyInstance, guards: Guards, settings: Settings): Route {
   const callers = new WeakMap<FastifyRequest, Caller>();
 
   function route<E extends Endpoint>(endpoint: E, handler: (call: Call<E>) => Promise<Answer<E>>): void;
@@ -67,6 +69,7 @@ export function createRoute(app: FastifyInstance, guards: Guards): Route {
         reply.header('cache-control', 'no-store');
         if (endpoint.staff) guards.staff(request);
         else if (!endpoint.public) callers.set(request, await guards.rider(request, reply));
+        if (endpoint.community) requireCommunity(settings);
       },
       handler: async (request, reply) => {
         const { params, query, body } = request;

@@ -4,8 +4,11 @@ import type { SessionPatch } from '@pumpfoil/core/api/sessions';
 import { eq } from 'drizzle-orm';
 import { withRiderLock } from '../auth/riders.ts';
 import type { Db, Tx } from '../db/database.ts';
+import { requireCommunity } from '../http/community.ts';
 import { HttpError, notFound } from '../http/errors.ts';
 import type { Services } from '../services.ts';
+import { refreshBestsOf } from '../sharing/bests.ts';
+import { requireSpotOnMap } from '../spots/session-spots.ts';
 import { requireOwnSession } from './access.ts';
 import { AnalysisError, computeResult, storeResult } from './results.ts';
 import { deletedSessions, type SessionRow, sessions } from './tables.ts';
@@ -22,6 +25,8 @@ export async function editSession(
 ): Promise<void> {
   const { db } = services;
   const { overrides, ...fields } = patch;
+  // Taking a session out of the community stays possible while that is switched off.
+  if (fields.shared || fields.spotId) requireCommunity(services.settings);
   if (!overrides) {
     return withRiderLock(db, userId, async (tx) => setFields(tx, await requireOwnSession(tx, userId, id), fields));
   }
@@ -33,7 +38,7 @@ export async function editSession(
     stored = await withRiderLock(db, userId, async (tx) => {
       if (!(await storeResult(tx, session, result))) return false;
       await tx.update(sessions).set({ overrides, inputsId: randomUUID() }).where(eq(sessions.id, id));
-      await setFields(tx, session, fields);
+      await setFields(tx, await requireOwnSession(tx, userId, id), fields);
       return true;
     });
   }
@@ -53,15 +58,17 @@ function analyseWith(services: EditServices, session: SessionRow, overrides: Ove
 
 async function setFields(tx: Tx, session: SessionRow, fields: Fields): Promise<void> {
   if (fields.foilId) throw notFound('foil');
-  if (fields.spotId) throw notFound('spot');
+  if (fields.spotId && fields.spotId !== session.spotId) await requireSpotOnMap(tx, fields.spotId);
   if (Object.keys(fields).length > 0) await tx.update(sessions).set(fields).where(eq(sessions.id, session.id));
+  if ('shared' in fields || 'spotId' in fields) await refreshBestsOf(tx, session, { ...session, ...fields });
 }
 
 /** The recording, figures and analysis go with the row. Only the id is remembered. */
 export function removeSession(db: Db, userId: string, id: string): Promise<void> {
   return withRiderLock(db, userId, async (tx) => {
-    await requireOwnSession(tx, userId, id);
+    const session = await requireOwnSession(tx, userId, id);
     await tx.delete(sessions).where(eq(sessions.id, id));
+    await refreshBestsOf(tx, session);
     await tx.insert(deletedSessions).values({ userId, sessionId: id });
   });
 }

@@ -3,12 +3,19 @@ import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database.ts';
 import { notFound } from '../http/errors.ts';
 import { newestFirst, type PageRequest } from '../http/pages.ts';
+import { spotNameColumn } from '../spots/session-spots.ts';
 import { ownSession } from './access.ts';
 import { sessionAnalyses, sessionFigures, sessions } from './tables.ts';
 
 const { sessionId: _sessionId, userId: _userId, method, ...statsColumns } = getTableColumns(sessionFigures);
 
-const summaryColumns = { session: sessions, stats: statsColumns, method, outline: sessionAnalyses.outline };
+const summaryColumns = {
+  session: sessions,
+  spotName: spotNameColumn,
+  stats: statsColumns,
+  method,
+  outline: sessionAnalyses.outline,
+};
 
 const selectSummaries = (db: Db, where: SQL | undefined) =>
   db
@@ -20,11 +27,11 @@ const selectSummaries = (db: Db, where: SQL | undefined) =>
 type SummaryRow = Awaited<ReturnType<typeof selectSummaries>>[number];
 
 /** The endpoint's schema drops the columns that are not part of an answer. */
-const toSummary = ({ session, stats, outline }: SummaryRow): SessionSummary => ({
+const toSummary = ({ session, spotName, stats, outline }: SummaryRow): SessionSummary => ({
   ...session,
   startedAt: session.startedAt.toISOString(),
   endedAt: session.endedAt.toISOString(),
-  spotName: null,
+  spotName,
   stats,
   outline,
 });
@@ -38,9 +45,8 @@ export async function listOwnSessions(db: Db, userId: string, request: PageReque
 }
 
 /** Everything that a session's detail depends on, without reading its track. */
-export async function readSessionState(db: Db, userId: string, id: string): Promise<SummaryRow> {
+export async function readSessionState(db: Db, userId: string, id: string): Promise<SummaryRow | undefined> {
   const [row] = await selectSummaries(db, ownSession(userId, id));
-  if (!row) throw notFound('session');
   return row;
 }
 

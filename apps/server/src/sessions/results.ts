@@ -4,6 +4,7 @@ import type { Thresholds } from '@pumpfoil/core/analysis/thresholds';
 import { and, eq } from 'drizzle-orm';
 import type { Tx } from '../db/database.ts';
 import type { Services } from '../services.ts';
+import { storeForCommunity } from '../sharing/store.ts';
 import { type SessionRow, sessionAnalyses, sessionFigures, sessionRecordings, sessions } from './tables.ts';
 
 /** Names the way in which results are computed. A stored result with another name is out of date. */
@@ -60,5 +61,6 @@ export async function storeResult(tx: Tx, session: SessionRow, result: Result): 
   // An upsert would send the track to the database twice.
   await tx.delete(sessionAnalyses).where(eq(sessionAnalyses.sessionId, session.id));
   await tx.insert(sessionAnalyses).values({ sessionId: session.id, ...bulk });
+  await storeForCommunity(tx, session, result);
   return true;
 }

@@ -2,17 +2,19 @@ import {
   deleteSession,
   downloadSessionFile,
   downloadSessionGpx,
-  getSession,
   listSessions,
   patchSession,
   retrySession,
   uploadSession,
 } from '@pumpfoil/core/api/sessions';
+import { viewSession } from '@pumpfoil/core/api/sharing';
+import { notFound } from '../http/errors.ts';
 import { createRateLimit } from '../http/rate-limit.ts';
 import { clientHasCurrent } from '../http/revalidate.ts';
 import type { Route } from '../http/route.ts';
 import { withUploadedFile } from '../http/uploaded-file.ts';
 import type { Services } from '../services.ts';
+import { readSharedSession } from '../sharing/read.ts';
 import { retryAnalysis } from './analysis-job.ts';
 import { gpxFile, originalFile } from './downloads.ts';
 import { editSession, removeSession } from './edit.ts';
@@ -30,8 +32,12 @@ export function sessionRoutes(route: Route, services: Services): void {
 
   route(listSessions, ({ rider, query }) => listOwnSessions(db, rider.id, query));
 
-  route(getSession, async ({ rider, params, reply }) => {
-    if (clientHasCurrent(reply, await readSessionState(db, rider.id, params.id))) return reply.code(304).send();
+  route(viewSession, async ({ rider, params, reply }) => {
+    const own = await readSessionState(db, rider.id, params.id);
+    if (!own && !settings.communityEnabled) throw notFound('session');
+    // No cache may keep the shared view, so that unsharing takes effect at once.
+    if (!own) return readSharedSession(db, rider.id, params.id);
+    if (clientHasCurrent(reply, own)) return reply.code(304).send();
     return readOwnSession(db, rider.id, params.id);
   });
 

@@ -2,6 +2,7 @@ import type { Analysis, Override, Track } from '@pumpfoil/core/analysis/schema';
 import { boolean, doublePrecision, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../auth/tables.ts';
 import { bytea, instant } from '../db/columns.ts';
+import { spots } from '../spots/tables.ts';
 
 // A session is spread over four tables by size, so that lists and records never read a recording or a track.
 
@@ -17,18 +18,24 @@ export const sessions = pgTable(
     simulated: boolean().notNull(),
     rawDistanceM: doublePrecision().notNull(),
     foilId: uuid(),
-    spotId: uuid(),
+    spotId: uuid().references(() => spots.id, { onDelete: 'set null' }),
+    /** Where it was ridden, to match it with spots. Known once it is analysed, and in no answer. */
+    lat: doublePrecision(),
+    lon: doublePrecision(),
     note: text().notNull().default(''),
     shared: boolean().notNull().default(false),
     overrides: json().$type<Override[]>().notNull().default([]),
     /** Drawn anew when the recording or the overrides change. An analysis of earlier inputs is not stored. */
     inputsId: uuid().notNull().defaultRandom(),
   },
-  (table) => [index('sessions_history').on(table.userId, table.startedAt, table.id)],
+  (table) => [
+    index('sessions_history').on(table.userId, table.startedAt, table.id),
+    index('sessions_at_spot').on(table.spotId, table.shared, table.startedAt, table.id),
+  ],
 );
 export type SessionRow = typeof sessions.$inferSelect;
 
-const sessionKey = () =>
+export const sessionKey = () =>
   uuid()
     .primaryKey()
     .references(() => sessions.id, { onDelete: 'cascade' });

@@ -10,6 +10,8 @@ export interface Endpoint {
   public?: true;
   /** Needs the staff secret in place of a rider's token. */
   staff?: true;
+  /** Answers 403 `community_disabled` while the community is switched off. */
+  community?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
