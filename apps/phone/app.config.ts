@@ -30,11 +30,12 @@ const ios: ExpoConfig['ios'] = {
   buildNumber: process.env.PUMPFOIL_BUILD_NUMBER ?? '1',
   usesAppleSignIn: true,
   config: { usesNonExemptEncryption: false },
-  // App Review asks for these because the watch app uses HealthKit, and Mapbox links Core Location.
+  // App Review asks for these because the watch app uses HealthKit, and the map uses Core Location.
   infoPlist: {
     NSHealthShareUsageDescription: 'Your watch reads your heart rate during a session.',
     NSHealthUpdateUsageDescription: 'Your watch saves each session to Health as a workout.',
-    NSLocationWhenInUseUsageDescription: 'Your location gives your speed, runs and track.',
+    NSLocationWhenInUseUsageDescription:
+      'Your location finds the spots near you. On the watch it gives your speed, runs and track.',
   },
   privacyManifests: {
     NSPrivacyTracking: false,
@@ -77,6 +78,15 @@ const config: ExpoConfig = {
       },
     ],
     '@rnmapbox/maps',
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     'expo-background-task',
     // Adds targets/watch. It would ask a web build for an Apple team.
     ...(webBaseUrl ? [] : ['@bacons/apple-targets']),

@@ -10,6 +10,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
+import { communityScreens } from '../features/community/screens';
 import { historyScreens } from '../features/history/screens';
 import { homeScreens } from '../features/home/screens';
 import { sessionDetailScreens } from '../features/session-detail/screens';
@@ -28,6 +29,7 @@ const RootStack = createNativeStackNavigator({
     ...historyScreens,
     ...sessionDetailScreens,
     ...watchScreens,
+    ...communityScreens,
   },
 });
 

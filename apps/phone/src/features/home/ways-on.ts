@@ -1,7 +1,9 @@
 import type { Config } from '@pumpfoil/core/api/config';
 import type { LucideIcon } from 'lucide-react-native';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import Watch from 'lucide-react-native/icons/watch';
+import { t as community } from '../community/strings.ts';
 import { t as history } from '../history/strings.ts';
 import { t as watch } from '../watch/strings.ts';
 
@@ -19,4 +21,5 @@ interface WayOn {
 export const WAYS_ON: WayOn[] = [
   { screen: 'History', title: history('title'), icon: History },
   { screen: 'WatchSetup', title: watch('title'), icon: Watch },
+  { screen: 'Community', title: community('title'), icon: UsersRound, flag: 'community_enabled' },
 ];

@@ -1,6 +1,7 @@
 import type { AnalysedSession } from '@pumpfoil/core/analysis/schema';
 import { useMemo } from 'react';
 import { Screen } from '../../ui/screen';
+import { SessionCommunity } from '../community/session/session-community';
 import type { OpenedSession } from '../sessions/listed-session.ts';
 import { DeleteSession } from './actions/delete-session';
 import { Note } from './actions/note';
@@ -35,6 +36,7 @@ export function OwnSession({ session, preview }: OwnSessionProps) {
   const actions = (
     <>
       {!session.onPhone && <Note session={session} />}
+      {!session.onPhone && <SessionCommunity session={session} />}
       <TakeAway session={session} ride={ride} />
       <DeleteSession id={session.id} />
     </>

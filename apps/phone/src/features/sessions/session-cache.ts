@@ -1,4 +1,5 @@
-import { getSession, listSessions, type Session } from '@pumpfoil/core/api/sessions';
+import { listSessions, type Session } from '@pumpfoil/core/api/sessions';
+import { viewSession } from '@pumpfoil/core/api/sharing';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { ApiError } from '../../api/api-error.ts';
 import type { Account } from '../auth/account';
@@ -45,7 +46,9 @@ export const sessionQuery = (account: Account, id: string) =>
 async function fetchSession(account: Account, id: string, signal: AbortSignal): Promise<Session> {
   const copies = localCopies(account.id);
   try {
-    const session = await account.api.call(getSession, { params: { id }, signal });
+    const session = await account.api.call(viewSession, { params: { id }, signal });
+    // Another rider's shared session is none of this rider's, and must not be kept.
+    if ('rider' in session) throw new ApiError('not_found', 404);
     void copies.writeSession(session);
     const before = account.queryClient.getQueryData<Session>(sessionKey(id));
     if (before && before.status !== session.status) void invalidateList(account.queryClient);

@@ -1,0 +1,85 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { common } from '../../../i18n/strings.ts';
+import { useOnline } from '../../../platform/connectivity';
+import { OfflineBanner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { useDiscardGuard } from '../../../ui/discard';
+import { FormFailure } from '../../../ui/form';
+import { Bleed, Screen } from '../../../ui/screen';
+import { TextField } from '../../../ui/text-field';
+import { usePatchSession } from '../../sessions/mutations';
+import { t } from '../strings.ts';
+import { parseCoordinates, writeCoordinates } from './coordinates.ts';
+import { closeOn, PinMap } from './pin-map';
+import { TwinSheet } from './twin-sheet';
+import { useSpotForm } from './use-spot-form.ts';
+
+/** `pin` is where the pin starts, as `writeCoordinates` gives it. `session` is the id of one that takes the spot. */
+export function AddSpotScreen({ route }: StaticScreenProps<{ pin?: string; session?: string } | undefined>) {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { pin = '', session = '' } = route.params ?? {};
+  const start = parseCoordinates(pin);
+  const [focus, setFocus] = useState(start && closeOn(start));
+  const [savedId, setSavedId] = useState<string>();
+  const patch = usePatchSession(session);
+
+  const { form, question } = useSpotForm(start, async (spot) => {
+    if (session) await patch.mutateAsync({ spotId: spot.id });
+    setSavedId(spot.id);
+  });
+
+  // Leaves only after the render that has lifted the guard.
+  useDiscardGuard(form.values.name.trim() !== '' && !savedId);
+  useEffect(() => {
+    if (!savedId) return;
+    if (session) navigation.goBack();
+    else navigation.dispatch(StackActions.popTo('Community', { show: savedId }));
+  }, [savedId, session, navigation]);
+
+  const coordinates = form.field('coordinates');
+  function typeCoordinates(text: string) {
+    coordinates.onChangeText(text);
+    const typed = parseCoordinates(text);
+    if (typed) setFocus(closeOn(typed));
+  }
+
+  return (
+    <Screen
+      flush
+      footer={
+        <>
+          <OfflineBanner text={t('offline')} />
+          {online && <FormFailure form={form} />}
+          <Button
+            variant="primary"
+            label={common('save')}
+            disabled={!online}
+            busy={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Bleed>
+        <PinMap
+          pin={parseCoordinates(coordinates.value)}
+          focus={focus}
+          onPin={(position) => coordinates.onChangeText(writeCoordinates(position))}
+          onFocus={setFocus}
+        />
+      </Bleed>
+      <TextField {...form.field('name')} label={t('name')} hint={t('nameHint')} autoCapitalize="words" />
+      <TextField
+        {...coordinates}
+        onChangeText={typeCoordinates}
+        label={t('coordinates')}
+        hint={t('coordinatesHint')}
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+      />
+      {question && <TwinSheet {...question} />}
+    </Screen>
+  );
+}
