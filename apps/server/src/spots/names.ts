@@ -26,7 +26,11 @@ function hasWordRoughly(word: string): SQL {
     letters.toSpliced(i, 0, '.'),
     letters.toSpliced(i, 2, letters[i + 1] ?? '', letter),
   ]);
-  return sql`${spots.foldedName} ~ ${variants.map((variant) => variant.join('')).join('|')}`;
+  const pattern = variants.map((variant) => variant.join('')).join('|');
+  // One slip leaves the word's start or its end whole, which is many times quicker to look for.
+  const middle = letters.length >> 1;
+  const [start, end] = [letters.slice(0, middle), letters.slice(middle + 1)].map((part) => hasWord(part.join('')));
+  return sql`case when ${start} or ${end} then ${spots.foldedName} ~ ${pattern} else false end`;
 }
 
 /** The conditions for the spots that a rider's words mean: as typed, and allowing for slips. */

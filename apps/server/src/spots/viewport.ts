@@ -28,14 +28,28 @@ export async function groupSpots(db: Db, box: Box): Promise<SpotGroup[]> {
         east: sql<number>`max(${spots.lon})`,
         north: sql<number>`max(${spots.lat})`,
       },
-      id: sql<string>`min(${spots.id}::text)`,
     })
     .from(spots)
     .where(and(isOnMap, inBox(spots, box)))
     .groupBy(cellOf(spots.lon, widthOf(box)), cellOf(spots.lat, Math.min(180, box.north - box.south)));
 
-  const loneIds = cells.filter(({ count }) => count === 1).map(({ id }) => id);
-  const lone = await db.select({ id: spots.id, name: spots.name }).from(spots).where(inArray(spots.id, loneIds));
-  const byId = new Map(lone.map((spot) => [spot.id, spot]));
-  return cells.map(({ id, ...cell }) => ({ ...cell, spot: byId.get(id) ?? null }));
+  const lone = cells.filter(({ count }) => count === 1).map(({ box: at }) => at);
+  const named = await db
+    .select()
+    .from(spots)
+    .where(
+      and(
+        isOnMap,
+        inArray(
+          spots.lat,
+          lone.map(({ south }) => south),
+        ),
+        inArray(
+          spots.lon,
+          lone.map(({ west }) => west),
+        ),
+      ),
+    );
+  const spotAt = ({ south, west }: Box) => named.find(({ lat, lon }) => lat === south && lon === west);
+  return cells.map((cell) => ({ ...cell, spot: (cell.count === 1 && spotAt(cell.box)) || null }));
 }

@@ -72,6 +72,8 @@ export function CommunityScreen({ route }: StaticScreenProps<{ show?: string } |
         <SearchField search={search} onFocus={() => setTyping(Platform.OS !== 'web')} onBlur={() => setTyping(false)} />
       </View>
       <List
+        // A new order starts at the top, and screen readers get it too: recycled rows would keep the old one.
+        key={spots?.[0]?.id}
         data={spots}
         keyExtractor={(spot) => spot.id}
         renderItem={({ item }) => (

@@ -4,7 +4,7 @@ import type { Position } from '../../../map/bounds.ts';
 import { MAX_ZOOM } from '../../../map/description.ts';
 
 /** Markers closer than this would cover each other. */
-const RADIUS_PT = 56;
+const RADIUS_PT = 64;
 
 export interface Cluster extends SpotGroup {
   position: Position;
@@ -27,7 +27,8 @@ export function clustersOf(groups: SpotGroup[], zoom: number): Cluster[] {
   // At the closest zoom each spot gets its own marker, since zooming in can no longer part them.
   const maxZoom = Math.min(level, MAX_ZOOM - 2);
   const index = new Supercluster<SpotGroup, SpotGroup>({
-    radius: RADIUS_PT,
+    // The library knows only whole zoom levels.
+    radius: RADIUS_PT * 2 ** (level - zoom),
     minZoom: maxZoom,
     maxZoom,
     reduce: absorb,
