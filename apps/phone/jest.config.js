@@ -1,7 +1,7 @@
 const preset = require('jest-expo/jest-preset');
 
 const SHIPPED_AS_MODULES =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@rnmapbox|victory-native|d3-|internmap|lucide-react-native|uuid|@exodus';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@rnmapbox|victory-native|d3-|internmap|supercluster|kdbush|lucide-react-native|uuid|@exodus';
 
 module.exports = {
   preset: 'jest-expo',

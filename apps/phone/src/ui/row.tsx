@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -9,7 +9,7 @@ import { GUTTER, HAIRLINE, makeStyles, space } from './theme';
 import { Touchable } from './touchable';
 
 interface Props {
-  title: string;
+  title: string | ReactElement;
   subtitle?: string | null;
   icon?: LucideIcon;
   /** In place of an icon. */
@@ -39,9 +39,13 @@ export function Row(props: Props) {
     <View style={styles.row}>
       {icon ? <Icon icon={icon} color={color} /> : leading}
       <View style={styles.words}>
-        <Text variant="strong" color={color} numberOfLines={2}>
-          {title}
-        </Text>
+        {typeof title === 'string' ? (
+          <Text variant="strong" color={color} numberOfLines={2}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
         {subtitle ? (
           <Text variant="caption" color="muted">
             {subtitle}
