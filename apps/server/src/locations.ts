@@ -1,13 +1,13 @@
 import { homedir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
-// Every place on disk that the server knows of. A bundle, whose layout differs, has only this module to replace.
-const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+const isBundled = import.meta.filename.endsWith('.js');
+const locate = (paths: { source: string; bundled: string }) =>
+  join(import.meta.dirname, isBundled ? paths.bundled : paths.source);
 
-export const WEB_DIR = fromHere('../../phone/dist/web');
-export const MIGRATIONS_DIR = fromHere('../migrations');
-export const RECORDING_WORKER = fromHere('./sessions/recording-worker.ts');
+export const WEB_DIR = locate({ source: '../../phone/dist/web', bundled: '../web' });
+export const MIGRATIONS_DIR = locate({ source: '../migrations', bundled: '../migrations' });
+export const RECORDING_WORKER = locate({ source: 'sessions/recording-worker.ts', bundled: 'recording-worker.js' });
 
 function userDataDir(): string {
   if (process.platform === 'darwin') return join(homedir(), 'Library', 'Application Support');
