@@ -8,6 +8,7 @@ import type { Services } from '../services.ts';
 import type { Apple } from './apple.ts';
 import { findAppleRider } from './apple-sign-in.ts';
 import { createLink, redeemLink } from './links.ts';
+import { endSignIn } from './sign-ins.ts';
 import type { Tokens } from './tokens.ts';
 
 export function authRoutes(
@@ -28,7 +29,7 @@ export function authRoutes(
     tokens.signIn(await limit.spendOnRefusal(addressOf(request), () => redeemLink(db, body.code))),
   );
 
-  route(signOut, ({ signInId }) => tokens.signOut(signInId));
+  route(signOut, ({ signInId }) => endSignIn(db, signInId));
 
   route(createSignInLink, ({ body, request }) =>
     createLink(db, settings.publicUrl ?? localUrl(request.server), body.handle),

@@ -61,9 +61,5 @@ export function createTokens(db: Db, secret: string) {
       await db.update(signIns).set({ expiresAt }).where(eq(signIns.id, caller.signInId));
       return sign(caller, expiresAt);
     },
-
-    async signOut(signInId: string): Promise<void> {
-      await db.delete(signIns).where(eq(signIns.id, signInId));
-    },
   };
 }

@@ -1,10 +1,10 @@
 import { Command } from 'commander';
 import manifest from '../../../../package.json' with { type: 'json' };
 import { OperatorError } from '../operator-error.ts';
+import { DATA_OPTION } from './data-option.ts';
 
 // Each command loads its own code, so that `analyze` does not wait for the server's.
 const program = new Command('pumpfoil').description(manifest.description).version(manifest.version);
-const DATA_OPTION = ['--data <dir>', "the server's data folder (default: pumpfoil in your data directory)"] as const;
 
 program
   .command('serve')
@@ -51,6 +51,9 @@ program
   .description('copy the embedded database, with its server stopped, to the empty database at DATABASE_URL')
   .option(...DATA_OPTION)
   .action(async (flags) => (await import('../backup/commands.ts')).move(flags));
+
+const staff = program.command('staff').description('read feedback, award badges and moderate, on the running server');
+if (process.argv.includes(staff.name())) (await import('../staff/commands.ts')).addStaffCommands(staff);
 
 try {
   await program.parseAsync();
