@@ -14,11 +14,11 @@ export function HomeScreen() {
   return (
     <Screen flush onRefresh={list.refresh}>
       {latest ? <LatestSession session={latest} /> : <NoSessions {...list} />}
+      <WaysOnList />
       <Section title={t('sync')}>
         <WatchStatus />
         <SyncStatus />
       </Section>
-      <WaysOnList />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { defineStrings } from '../../i18n/define-strings.ts';
 
 export const t = defineStrings('home', {
-  en: { latest: 'Latest session', sync: 'Sync', waysOn: 'Go to' },
-  de: { latest: 'Letzte Session', sync: 'Synchronisierung', waysOn: 'Weiter zu' },
-  fr: { latest: 'Dernière session', sync: 'Synchronisation', waysOn: 'Aller à' },
+  en: { latest: 'Latest session', sync: 'Sync' },
+  de: { latest: 'Letzte Session', sync: 'Synchronisierung' },
+  fr: { latest: 'Dernière session', sync: 'Synchronisation' },
 });
