@@ -1,21 +1,29 @@
+import { isNotNull } from 'drizzle-orm';
 import { doublePrecision, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../db/columns.ts';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  appleSub: text().unique(),
-  /** Kept only to revoke it when the account is deleted. */
-  appleRefreshToken: text(),
-  /** The fixed name that staff make sign-in links for. Riders cannot change it. */
-  handle: text().unique(),
-  displayName: text().notNull(),
-  units: text({ enum: ['kmh', 'kn'] })
-    .notNull()
-    .default('kmh'),
-  riderWeightKg: doublePrecision(),
-  badgeLevel: smallint().notNull().default(0),
-  createdAt: instant().notNull().defaultNow(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    appleSub: text().unique(),
+    /** Kept only to revoke it when the account is deleted. */
+    appleRefreshToken: text(),
+    /** The fixed name that staff make sign-in links for. Riders cannot change it. */
+    handle: text().unique(),
+    displayName: text().notNull(),
+    units: text({ enum: ['kmh', 'kn'] })
+      .notNull()
+      .default('kmh'),
+    riderWeightKg: doublePrecision(),
+    badgeLevel: smallint().notNull().default(0),
+    rulesAcceptedAt: instant(),
+    /** While set, the community is closed to the rider and their content is hidden. */
+    bannedAt: instant(),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => [index('users_banned').on(table.id).where(isNotNull(table.bannedAt))],
+);
 export type Rider = typeof users.$inferSelect;
 
 /** The column of a row that belongs to a rider and goes with the account. */

@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Guards } from '../auth/guards.ts';
 import type { Caller } from '../auth/tokens.ts';
+import { requireUnbanned } from '../moderation/access.ts';
 import type { Settings } from '../settings.ts';
 import { requireCommunity } from './community.ts';
 
@@ -68,8 +69,12 @@ export function createRoute(app: FastifyInstance, guards: Guards, settings: Sett
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
         if (endpoint.staff) guards.staff(request);
-        else if (!endpoint.public) callers.set(request, await guards.rider(request, reply));
-        if (endpoint.community) requireCommunity(settings);
+        if (endpoint.staff || endpoint.public) return;
+        const caller = await guards.rider(request, reply);
+        callers.set(request, caller);
+        if (!endpoint.community) return;
+        requireCommunity(settings);
+        requireUnbanned(caller.rider);
       },
       handler: async (request, reply) => {
         const { params, query, body } = request;

@@ -10,7 +10,7 @@ export interface Endpoint {
   public?: true;
   /** Needs the staff secret in place of a rider's token. */
   staff?: true;
-  /** Answers 403 `community_disabled` while the community is switched off. */
+  /** Answers 403: `community_disabled` while the community is switched off, and `banned` to a banned rider. */
   community?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
