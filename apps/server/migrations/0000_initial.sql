@@ -86,6 +86,8 @@ CREATE TABLE "session_analyses" (
 CREATE TABLE "session_figures" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"simulated" boolean NOT NULL,
 	"method" text NOT NULL,
 	"total_dist_m" double precision NOT NULL,
 	"total_time_s" double precision NOT NULL,
@@ -105,6 +107,7 @@ CREATE TABLE "session_figures" (
 	"run_count" integer NOT NULL,
 	"longest_run_s" double precision,
 	"longest_run_m" double precision,
+	"most_run_pumps" integer,
 	"start_attempts" integer NOT NULL,
 	"start_successes" integer NOT NULL,
 	"gps_coverage" double precision NOT NULL
@@ -189,7 +192,17 @@ CREATE INDEX "feedback_newest" ON "feedback" USING btree ("created_at","id");-->
 CREATE INDEX "feedback_user" ON "feedback" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "reports_order" ON "reports" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "session_figures_user" ON "session_figures" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "session_figures_user" ON "session_figures" USING btree ("user_id","simulated","started_at");--> statement-breakpoint
+CREATE INDEX "session_figures_record_longestRunDist" ON "session_figures" USING btree ("user_id","simulated","longest_run_m" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_figures_record_longestRunTime" ON "session_figures" USING btree ("user_id","simulated","longest_run_s" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_figures_record_runPumpCount" ON "session_figures" USING btree ("user_id","simulated","most_run_pumps" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_figures_record_longestGlide" ON "session_figures" USING btree ("user_id","simulated","longest_glide_s" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_figures_record_maxSpeed" ON "session_figures" USING btree ("user_id","simulated","max_speed_ms" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_figures_record_max3s" ON "session_figures" USING btree ("user_id","simulated","max_3s_speed_ms" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_figures_record_foilDist" ON "session_figures" USING btree ("user_id","simulated","foil_dist_m" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_figures_record_foilTime" ON "session_figures" USING btree ("user_id","simulated","foil_time_s" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_figures_record_pumpCount" ON "session_figures" USING btree ("user_id","simulated","pump_count" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_figures_record_power" ON "session_figures" USING btree ("user_id","simulated","power_w" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
 CREATE INDEX "sessions_history" ON "sessions" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_at_spot" ON "sessions" USING btree ("spot_id","shared","started_at","id");--> statement-breakpoint
 CREATE INDEX "spot_bests_ranking" ON "spot_bests" USING btree ("spot_id","metric","year","value");--> statement-breakpoint
