@@ -8,6 +8,7 @@ import { createGuards } from '../auth/guards.ts';
 import { authRoutes } from '../auth/routes.ts';
 import { createTokens } from '../auth/tokens.ts';
 import { configRoutes } from '../config/routes.ts';
+import { recordRoutes } from '../records/routes.ts';
 import { readSecret } from '../secrets.ts';
 import type { Services } from '../services.ts';
 import { sessionRoutes } from '../sessions/routes.ts';
@@ -55,6 +56,7 @@ export async function createApp(services: Services, apple: Apple | undefined): P
   authRoutes(route, services, tokens, apple);
   accountRoutes(route, services);
   sessionRoutes(route, services);
+  recordRoutes(route, services);
   spotRoutes(route, services);
   sharingRoutes(route, services);
   return app;

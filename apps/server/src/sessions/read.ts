@@ -7,7 +7,15 @@ import { spotNameColumn } from '../spots/session-spots.ts';
 import { ownSession } from './access.ts';
 import { sessionAnalyses, sessionFigures, sessions } from './tables.ts';
 
-const { sessionId: _sessionId, userId: _userId, method, ...statsColumns } = getTableColumns(sessionFigures);
+const {
+  sessionId: _sessionId,
+  userId: _userId,
+  startedAt: _startedAt,
+  simulated: _simulated,
+  mostRunPumps: _mostRunPumps,
+  method,
+  ...statsColumns
+} = getTableColumns(sessionFigures);
 
 const summaryColumns = {
   session: sessions,

@@ -1,4 +1,5 @@
 import { ANALYSIS_VERSION } from '@pumpfoil/core/analysis/analyse';
+import { largest } from '@pumpfoil/core/analysis/numbers';
 import { type AnalysedSession, type Override, statsSchema } from '@pumpfoil/core/analysis/schema';
 import type { Thresholds } from '@pumpfoil/core/analysis/thresholds';
 import { and, eq } from 'drizzle-orm';
@@ -53,7 +54,9 @@ export async function storeResult(tx: Tx, session: SessionRow, result: Result): 
     .returning({ sessionId: sessions.id, userId: sessions.userId });
   if (!current) return false;
 
-  const figures = { ...statsSchema.parse(result.analysis), method };
+  const { startedAt, simulated } = session;
+  const mostRunPumps = largest(result.analysis.runs.map((run) => run.pumpCount));
+  const figures = { ...statsSchema.parse(result.analysis), startedAt, simulated, mostRunPumps, method };
   await tx
     .insert(sessionFigures)
     .values({ ...current, ...figures })

@@ -2,6 +2,7 @@ import type { Analysis, Override, Track } from '@pumpfoil/core/analysis/schema';
 import { boolean, doublePrecision, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../auth/tables.ts';
 import { bytea, instant } from '../db/columns.ts';
+import { RECORD_FIGURES } from '../records/metrics.ts';
 import { spots } from '../spots/tables.ts';
 
 // A session is spread over four tables by size, so that lists and records never read a recording or a track.
@@ -53,6 +54,9 @@ export const sessionFigures = pgTable(
   {
     sessionId: sessionKey(),
     userId: ownerColumn(),
+    /** These two repeat the session's, so that records and progress need no other table to find and order rows. */
+    startedAt: instant().notNull(),
+    simulated: boolean().notNull(),
     /** The analysis version and thresholds that gave these figures. */
     method: text().notNull(),
     totalDistM: doublePrecision().notNull(),
@@ -73,11 +77,24 @@ export const sessionFigures = pgTable(
     runCount: integer().notNull(),
     longestRunS: doublePrecision(),
     longestRunM: doublePrecision(),
+    /** A record, and no part of a session's stats. */
+    mostRunPumps: integer(),
     startAttempts: integer().notNull(),
     startSuccesses: integer().notNull(),
     gpsCoverage: doublePrecision().notNull(),
   },
-  (table) => [index('session_figures_user').on(table.userId)],
+  (table) => [
+    index('session_figures_user').on(table.userId, table.simulated, table.startedAt),
+    ...Object.entries(RECORD_FIGURES).map(([metric, figure]) =>
+      index(`session_figures_record_${metric}`).on(
+        table.userId,
+        table.simulated,
+        table[figure].desc(),
+        table.startedAt,
+        table.sessionId,
+      ),
+    ),
+  ],
 );
 
 /** The bulk of the latest analysis. Where it repeats a figure, `sessionFigures` rules. */
