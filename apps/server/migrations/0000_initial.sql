@@ -33,6 +33,7 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
+	"subject" text NOT NULL,
 	"hits" integer NOT NULL,
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
