@@ -7,6 +7,7 @@ import { notify } from './database.ts';
 import { countHit, readHits } from './rate-limit-store.ts';
 import { rateLimits } from './tables.ts';
 
+const counterOf = (subject) => ({ name: 'test', subject });
 const HOUR_MS = 3_600_000;
 
 test('the database', async (t) => {
@@ -25,19 +26,19 @@ test('the database', async (t) => {
   });
 
   await t.test('counts simultaneous hits once each, and leaves other commits synchronous', async () => {
-    const windows = await Promise.all([1, 2, 3, 4].map(() => countHit(db, 'rider', HOUR_MS)));
+    const windows = await Promise.all([1, 2, 3, 4].map(() => countHit(db, counterOf('rider'), HOUR_MS)));
     assert.deepEqual(windows.map(({ current }) => current).sort(), [1, 2, 3, 4]);
     assert.ok(windows.every(({ ttl }) => ttl > 0 && ttl <= HOUR_MS));
-    assert.equal((await readHits(db, 'rider')).current, 4);
+    assert.equal((await readHits(db, counterOf('rider'))).current, 4);
     assert.deepEqual((await db.execute(sql`show synchronous_commit`)).rows, [{ synchronous_commit: 'on' }]);
   });
 
   await t.test('counts afresh when a window has ended, and forgets ended windows', async () => {
-    await countHit(db, 'returning', HOUR_MS);
-    await countHit(db, 'gone', HOUR_MS);
+    await countHit(db, counterOf('returning'), HOUR_MS);
+    await countHit(db, counterOf('gone'), HOUR_MS);
     await db.update(rateLimits).set({ resetsAt: new Date(0) });
-    assert.deepEqual(await readHits(db, 'returning'), { current: 0, ttl: 0 });
-    assert.equal((await countHit(db, 'returning', HOUR_MS)).current, 1);
+    assert.deepEqual(await readHits(db, counterOf('returning')), { current: 0, ttl: 0 });
+    assert.equal((await countHit(db, counterOf('returning'), HOUR_MS)).current, 1);
     assert.equal(await db.$count(rateLimits), 1);
   });
 });

@@ -3,6 +3,12 @@ import { and, eq, inArray, lte, not, sql } from 'drizzle-orm';
 import type { Db } from './database.ts';
 import { rateLimits } from './tables.ts';
 
+/** Which limit is counted, and for whom: a rider's id or an address. */
+interface Counter {
+  name: string;
+  subject: string;
+}
+
 interface Window {
   /** Hits so far. */
   current: number;
@@ -16,15 +22,16 @@ const windowColumns = {
   ttl: sql`ceil(extract(epoch from ${rateLimits.resetsAt} - now()) * 1000)`.mapWith(Number),
 };
 
-/** Keys come from requests. Hashed, they have a fixed size and keep addresses out of sight. */
-const stored = (key: string) => hash('sha256', key, 'base64url');
+/** Subjects come from requests. Hashed, they have a fixed size and keep addresses out of sight. */
+const stored = (text: string) => hash('sha256', text, 'base64url');
+const keyOf = ({ name, subject }: Counter) => stored(`${name} ${subject}`);
 
-/** Counts a hit on `key` in a fixed window that all processes share. */
-export async function countHit(db: Db, key: string, windowMs: number): Promise<Window> {
+/** Counts a hit in a fixed window that all processes share. */
+export async function countHit(db: Db, counter: Counter, windowMs: number): Promise<Window> {
   const resetsAt = sql`now() + make_interval(secs => ${windowMs / 1000})`;
   const [{ current, ttl }] = await db
     .insert(rateLimits)
-    .values({ key: stored(key), hits: 1, resetsAt })
+    .values({ key: keyOf(counter), subject: stored(counter.subject), hits: 1, resetsAt })
     .onConflictDoUpdate({
       target: rateLimits.key,
       set: {
@@ -38,12 +45,16 @@ export async function countHit(db: Db, key: string, windowMs: number): Promise<W
   return { current, ttl };
 }
 
-export async function readHits(db: Db, key: string): Promise<Window> {
+export async function readHits(db: Db, counter: Counter): Promise<Window> {
   const [window] = await db
     .select(windowColumns)
     .from(rateLimits)
-    .where(and(eq(rateLimits.key, stored(key)), not(hasEnded)));
+    .where(and(eq(rateLimits.key, keyOf(counter)), not(hasEnded)));
   return window ?? { current: 0, ttl: 0 };
+}
+
+export async function forgetHitsOf(db: Db, subject: string): Promise<void> {
+  await db.delete(rateLimits).where(eq(rateLimits.subject, stored(subject)));
 }
 
 async function forgetEndedWindows(db: Db): Promise<void> {

@@ -5,6 +5,7 @@ export const rateLimits = pgTable(
   'rate_limits',
   {
     key: text().primaryKey(),
+    subject: text().notNull(),
     hits: integer().notNull(),
     resetsAt: instant().notNull(),
   },

@@ -17,21 +17,21 @@ function tooMany(waitMs: number): HttpError {
   });
 }
 
-/** A limit per key (a rider's id, or an address) that holds across all processes. */
+/** A limit per subject (a rider's id, or an address) that holds across all processes. */
 export function createRateLimit(db: Db, { name, max, windowMs }: { name: string; max: number; windowMs: number }) {
   return {
     /** Counts a use, and throws if it is one too many. */
-    async spend(key: string): Promise<void> {
-      const { current, ttl } = await countHit(db, `${name} ${key}`, windowMs);
+    async spend(subject: string): Promise<void> {
+      const { current, ttl } = await countHit(db, { name, subject }, windowMs);
       if (current > max) throw tooMany(ttl);
     },
 
     /** Runs `attempt` unless the limit is used up, and counts it only if it is refused with 401. */
-    async spendOnRefusal<Result>(key: string, attempt: () => Promise<Result>): Promise<Result> {
-      const { current, ttl } = await readHits(db, `${name} ${key}`);
+    async spendOnRefusal<Result>(subject: string, attempt: () => Promise<Result>): Promise<Result> {
+      const { current, ttl } = await readHits(db, { name, subject });
       if (current >= max) throw tooMany(ttl);
       return attempt().catch(async (error: unknown) => {
-        if (error instanceof HttpError && error.status === 401) await countHit(db, `${name} ${key}`, windowMs);
+        if (error instanceof HttpError && error.status === 401) await countHit(db, { name, subject }, windowMs);
         throw error;
       });
     },
