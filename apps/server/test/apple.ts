@@ -16,7 +16,7 @@ export async function startApple() {
   const developerKeys = await generateKeyPair('ES256', { extractable: true });
   const publicKey = { ...(await exportJWK(appleKeys.publicKey)), kid: SIGNING_KEY_ID, alg: 'RS256', use: 'sig' };
   const subjectOfCode = new Map<string, string>();
-  const state = { down: false };
+  const state = { down: false, revoked: [] };
 
   function sign(claims: object, { key = appleKeys.privateKey, kid = SIGNING_KEY_ID } = {}) {
     const exp = Math.floor(Date.now() / 1000) + 600;
@@ -35,6 +35,10 @@ export async function startApple() {
     if (state.down) return [503, {}];
     if (path === '/auth/keys') return [200, { keys: [publicKey] }];
     if (!(await isOurApp(form))) return [400, { error: 'invalid_client' }];
+    if (path === '/auth/revoke' && form.get('token_type_hint') === 'refresh_token') {
+      state.revoked.push(form.get('token'));
+      return [200, {}];
+    }
     if (path !== '/auth/token') return [404, {}];
     if (form.get('grant_type') !== 'authorization_code') return [400, { error: 'unsupported_grant_type' }];
     const code = form.get('code') ?? '';

@@ -31,6 +31,13 @@ export interface Apple {
   verify(token: string): Promise<JWTPayload>;
   /** Trades a sign-in's single-use code for the refresh token that deleting the account must revoke. */
   exchange(authorizationCode: string): Promise<{ sub: string | undefined; refreshToken: string }>;
+  /** Ends the link between the rider's Apple Account and this app. */
+  revoke(refreshToken: string): Promise<void>;
+}
+
+export function requireApple(apple: Apple | undefined): Apple {
+  if (!apple) throw new HttpError(503, 'apple_unavailable', 'This server is not set up for Sign in with Apple.');
+  return apple;
 }
 
 /** Undefined where the operator has not set Apple up. */
@@ -87,6 +94,10 @@ export async function connectApple(settings: Settings): Promise<Apple | undefine
       const refusal = refusalSchema.safeParse(answer).data?.error;
       if (refusal === 'invalid_grant') throw appleRejected('its code is used or has expired');
       throw unavailable(`Apple answered ${refusal ?? 'with no token'}`);
+    },
+    async revoke(token) {
+      const response = await post('/auth/revoke', { token, token_type_hint: 'refresh_token' });
+      if (!response.ok) throw new Error(`Apple answered ${response.status} ${await response.text()}`);
     },
   };
 }

@@ -1,11 +1,10 @@
 import { signInWithApple, signInWithLink, signOut } from '@pumpfoil/core/api/auth';
 import { createSignInLink } from '@pumpfoil/core/api/staff';
-import { HttpError } from '../http/errors.ts';
 import { localUrl } from '../http/listen.ts';
 import { addressOf, createRateLimit } from '../http/rate-limit.ts';
 import type { Route } from '../http/route.ts';
 import type { Services } from '../services.ts';
-import type { Apple } from './apple.ts';
+import { type Apple, requireApple } from './apple.ts';
 import { findAppleRider } from './apple-sign-in.ts';
 import { createLink, redeemLink } from './links.ts';
 import { endSignIn } from './sign-ins.ts';
@@ -21,8 +20,9 @@ export function authRoutes(
   const limit = createRateLimit(db, { name: 'sign-in', max: settings.failedSignInsPerMinute, windowMs: 60_000 });
 
   route(signInWithApple, async ({ body, request }) => {
-    if (!apple) throw new HttpError(503, 'apple_unavailable', 'This server is not set up for Sign in with Apple.');
-    return tokens.signIn(await limit.spendOnRefusal(addressOf(request), () => findAppleRider(db, apple, body)));
+    return tokens.signIn(
+      await limit.spendOnRefusal(addressOf(request), () => findAppleRider(db, requireApple(apple), body)),
+    );
   });
 
   route(signInWithLink, async ({ body, request }) =>

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { withRiderLock } from '../auth/riders.ts';
+import { HttpError } from '../http/errors.ts';
 import type { Queue } from '../jobs/jobs.ts';
 import type { Services } from '../services.ts';
 import { requireOwnSession } from './access.ts';
@@ -23,7 +24,11 @@ export async function analyseSession(
   session: SessionRow,
 ): Promise<void> {
   const result = await computeResult(services, session);
-  if (result) await withRiderLock(services.db, session.userId, (tx) => storeResult(tx, session, result));
+  if (!result) return;
+  await withRiderLock(services.db, session.userId, (tx) => storeResult(tx, session, result)).catch((error: unknown) => {
+    const accountDeleted = error instanceof HttpError && error.status === 401;
+    if (!accountDeleted) throw error;
+  });
 }
 
 export function workOnAnalyses(services: Services): Promise<void> {

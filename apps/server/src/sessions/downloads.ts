@@ -7,7 +7,7 @@ import type { Services } from '../services.ts';
 import { ownSession } from './access.ts';
 import { sessionRecordings, sessions } from './tables.ts';
 
-async function readOwnRecording(db: Db, userId: string, id: string) {
+export async function readOwnRecording(db: Db, userId: string, id: string) {
   const [found] = await db
     .select({ startedAt: sessions.startedAt, gzip: sessionRecordings.gzip })
     .from(sessions)

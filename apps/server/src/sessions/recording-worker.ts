@@ -4,6 +4,7 @@ import { rawDistanceM } from '@pumpfoil/core/analysis/raw-distance';
 import { type AnalysedSession, analysisSchema, type Override, trackSchema } from '@pumpfoil/core/analysis/schema';
 import type { Thresholds } from '@pumpfoil/core/analysis/thresholds';
 import { sessionToGpx } from '@pumpfoil/core/export/gpx';
+import { recordingToJson } from '@pumpfoil/core/export/json';
 import { FileError, type FileErrorCode } from '@pumpfoil/core/recording/file-error';
 import { decodeSessionFile } from '@pumpfoil/core/recording/session-file';
 
@@ -76,4 +77,11 @@ export function analyseRecording({ gzip, overrides, thresholds }: AnalysisInput)
 
 export function writeGpx({ gzip, name }: { gzip: Uint8Array; name: string }): Uint8Array {
   return new TextEncoder().encode(sessionToGpx(decodeSessionFile(gunzipSync(gzip)), name));
+}
+
+/** Gzip members in a row unpack as one stream, so the whole text never has to be in memory. */
+export function writeGzippedJson(gzip: Uint8Array): Uint8Array {
+  const pieces = recordingToJson(decodeSessionFile(gunzipSync(gzip)));
+  // A member is a view of a much larger buffer, which the copy lets go of.
+  return Buffer.concat(Array.from(pieces, (piece) => new Uint8Array(gzipSync(piece, { level: GZIP_LEVEL }))));
 }

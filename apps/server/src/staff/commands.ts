@@ -1,6 +1,8 @@
 import type { Command } from 'commander';
 import { DATA_OPTION } from '../cli/data-option.ts';
+import { addFeedbackCommands } from '../feedback/commands.ts';
 
 export function addStaffCommands(staff: Command): void {
+  addFeedbackCommands(staff);
   for (const command of staff.commands) command.option(...DATA_OPTION);
 }
