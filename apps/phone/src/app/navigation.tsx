@@ -13,6 +13,7 @@ import { type ReactNode, useMemo } from 'react';
 import { communityScreens } from '../features/community/screens';
 import { historyScreens } from '../features/history/screens';
 import { homeScreens } from '../features/home/screens';
+import { moderationScreens } from '../features/moderation/screens';
 import { sessionDetailScreens } from '../features/session-detail/screens';
 import { watchScreens } from '../features/watch/screens';
 import { ErrorBoundary } from '../ui/error-boundary';
@@ -30,6 +31,7 @@ const RootStack = createNativeStackNavigator({
     ...sessionDetailScreens,
     ...watchScreens,
     ...communityScreens,
+    ...moderationScreens,
   },
 });
 

@@ -1,6 +1,7 @@
 import { type Account, AccountProvider, useRiderRefresh } from '../features/auth/account';
 import { useConfig } from '../features/config/use-config';
 import { ImportProvider } from '../features/import/import-provider';
+import { RulesProvider } from '../features/moderation/rules-gate';
 import { SyncProvider } from '../features/sync/sync-provider';
 import { PreloadMap } from '../map/engine';
 import { Navigation, Screens } from './navigation';
@@ -14,7 +15,9 @@ export function SignedIn({ account }: { account: Account }) {
       <Navigation>
         <SyncProvider>
           <ImportProvider>
-            <Screens />
+            <RulesProvider>
+              <Screens />
+            </RulesProvider>
           </ImportProvider>
         </SyncProvider>
       </Navigation>

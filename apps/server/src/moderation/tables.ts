@@ -26,6 +26,8 @@ export const reports = pgTable(
   (table) => [
     unique('reports_once').on(table.contentId, table.kind, table.reporterId),
     index('reports_order').on(table.createdAt, table.id),
+    index('reports_reporter').on(table.reporterId),
+    index('reports_author').on(table.authorId),
   ],
 );
 
