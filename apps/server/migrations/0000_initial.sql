@@ -45,6 +45,18 @@ CREATE TABLE "feedback" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "foils" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"name" text NOT NULL,
+	"wing_area_cm2" integer NOT NULL,
+	"span_mm" integer NOT NULL,
+	"mast_cm" integer NOT NULL,
+	"shared" boolean DEFAULT false NOT NULL,
+	"catalogue_id" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"user_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -169,6 +181,7 @@ CREATE TABLE "spots" (
 ALTER TABLE "sign_in_links" ADD CONSTRAINT "sign_in_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "foils" ADD CONSTRAINT "foils_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "removals" ADD CONSTRAINT "removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -191,8 +204,12 @@ CREATE INDEX "users_banned" ON "users" USING btree ("id") WHERE "users"."banned_
 CREATE INDEX "rate_limits_resets_at" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "feedback_newest" ON "feedback" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "feedback_user" ON "feedback" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "foils_owner" ON "foils" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "foils_shared" ON "foils" USING btree ("shared","name");--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "reports_order" ON "reports" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "session_figures_user" ON "session_figures" USING btree ("user_id","simulated","started_at");--> statement-breakpoint
 CREATE INDEX "session_figures_record_longestRunDist" ON "session_figures" USING btree ("user_id","simulated","longest_run_m" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_figures_record_longestRunTime" ON "session_figures" USING btree ("user_id","simulated","longest_run_s" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
