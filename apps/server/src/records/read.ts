@@ -1,11 +1,10 @@
-import { type PersonalRecord, RECORD_METRICS, type RecordMetric } from '@pumpfoil/core/api/records';
+import { type PersonalRecord, RECORD_FIGURES, RECORD_METRICS, type RecordMetric } from '@pumpfoil/core/api/records';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database.ts';
 import { sessionFigures, sessions } from '../sessions/tables.ts';
 import { spotNameColumn } from '../spots/session-spots.ts';
 import { countedFigures } from './counted.ts';
-import { RECORD_FIGURES } from './metrics.ts';
 
 /** Reads the first entry of the metric's index, which has this order. */
 function selectBest(db: Db, userId: string, metric: RecordMetric) {

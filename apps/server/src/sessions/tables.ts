@@ -1,8 +1,8 @@
 import type { Analysis, Override, Track } from '@pumpfoil/core/analysis/schema';
+import { RECORD_FIGURES } from '@pumpfoil/core/api/records';
 import { boolean, doublePrecision, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../auth/tables.ts';
 import { bytea, instant } from '../db/columns.ts';
-import { RECORD_FIGURES } from '../records/metrics.ts';
 import { spots } from '../spots/tables.ts';
 
 // A session is spread over four tables by size, so that lists and records never read a recording or a track.

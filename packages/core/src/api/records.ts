@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, idSchema, pageOf } from './endpoint.ts';
 import { sessionSummarySchema } from './sessions.ts';
 
-/** In the order in which they are listed: those of one run, then speeds, then those of a whole session. */
+/** In the order in which they are listed: those of one run, then those of a whole session. */
 export const RECORD_METRICS = [
   'longestRunDist',
   'longestRunTime',
@@ -16,6 +16,20 @@ export const RECORD_METRICS = [
   'power',
 ] as const;
 export type RecordMetric = (typeof RECORD_METRICS)[number];
+
+/** The figure of a session that each record is the largest of. */
+export const RECORD_FIGURES = {
+  longestRunDist: 'longestRunM',
+  longestRunTime: 'longestRunS',
+  runPumpCount: 'mostRunPumps',
+  longestGlide: 'longestGlideS',
+  maxSpeed: 'maxSpeedMs',
+  max3s: 'max3sSpeedMs',
+  foilDist: 'foilDistM',
+  foilTime: 'foilTimeS',
+  pumpCount: 'pumpCount',
+  power: 'powerW',
+} as const satisfies Record<RecordMetric, string>;
 
 const recordSchema = z.object({
   metric: z.enum(RECORD_METRICS),
