@@ -11,9 +11,12 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 import { communityScreens } from '../features/community/screens';
+import { compareScreens } from '../features/compare/screens';
 import { historyScreens } from '../features/history/screens';
 import { homeScreens } from '../features/home/screens';
 import { moderationScreens } from '../features/moderation/screens';
+import { progressScreens } from '../features/progress/screens';
+import { recordsScreens } from '../features/records/screens';
 import { sessionDetailScreens } from '../features/session-detail/screens';
 import { watchScreens } from '../features/watch/screens';
 import { ErrorBoundary } from '../ui/error-boundary';
@@ -29,6 +32,9 @@ const RootStack = createNativeStackNavigator({
     ...homeScreens,
     ...historyScreens,
     ...sessionDetailScreens,
+    ...recordsScreens,
+    ...progressScreens,
+    ...compareScreens,
     ...watchScreens,
     ...communityScreens,
     ...moderationScreens,

@@ -11,6 +11,7 @@ import { Touchable } from '../../ui/touchable';
 import { TrackOutline } from '../../ui/track-outline';
 import { useFormat } from '../auth/account';
 import { sessionCaption } from '../history/session-caption.ts';
+import { HeldRecords } from '../records/held-records';
 import { type FigureName, type FigureValues, quantityOf } from '../session-detail/figures/figures.ts';
 import { t as figureLabel } from '../session-detail/figures/strings.ts';
 import type { ListedSession } from '../sessions/listed-session.ts';
@@ -58,6 +59,9 @@ export function LatestSession({ session }: { session: ListedSession }) {
           </FigureGrid>
         </View>
       </Touchable>
+      <View style={styles.sheet}>
+        <HeldRecords sessionId={session.id} />
+      </View>
     </Bleed>
   );
 }

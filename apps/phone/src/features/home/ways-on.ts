@@ -1,10 +1,14 @@
 import type { Config } from '@pumpfoil/core/api/config';
 import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import Trophy from 'lucide-react-native/icons/trophy';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Watch from 'lucide-react-native/icons/watch';
 import { t as community } from '../community/strings.ts';
 import { t as history } from '../history/strings.ts';
+import { t as progress } from '../progress/strings.ts';
+import { t as records } from '../records/strings.ts';
 import { t as watch } from '../watch/strings.ts';
 
 type Routes = ReactNavigation.RootParamList;
@@ -20,6 +24,8 @@ interface WayOn {
 /** The screens that Home leads to, in order. */
 export const WAYS_ON: WayOn[] = [
   { screen: 'History', title: history('title'), icon: History },
+  { screen: 'Records', title: records('title'), icon: Trophy },
+  { screen: 'Progress', title: progress('title'), icon: ChartColumn },
   { screen: 'WatchSetup', title: watch('title'), icon: Watch },
   { screen: 'Community', title: community('title'), icon: UsersRound, flag: 'community_enabled' },
 ];

@@ -2,6 +2,8 @@ import type { AnalysedSession } from '@pumpfoil/core/analysis/schema';
 import { useMemo } from 'react';
 import { Screen } from '../../ui/screen';
 import { SessionCommunity } from '../community/session/session-community';
+import { CompareRunRow } from '../compare/compare-run-row';
+import { HeldRecords } from '../records/held-records';
 import type { OpenedSession } from '../sessions/listed-session.ts';
 import { DeleteSession } from './actions/delete-session';
 import { Note } from './actions/note';
@@ -52,7 +54,14 @@ export function OwnSession({ session, preview }: OwnSessionProps) {
     );
   }
   return (
-    <RideView ride={ride} status={status} caption={caption} verdicts={session.analysis ? verdicts : undefined}>
+    <RideView
+      ride={ride}
+      underHeadline={<HeldRecords sessionId={session.id} />}
+      runActions={(run) => <CompareRunRow sessionId={session.id} run={run} />}
+      status={status}
+      caption={caption}
+      verdicts={session.analysis ? verdicts : undefined}
+    >
       {actions}
     </RideView>
   );

@@ -28,6 +28,7 @@ export function useSessions() {
   const { data: copy } = useQuery(listCopyQuery(account));
   const { data, hasNextPage } = list;
   const canPage = useOnline() && !list.isError;
+  const hasMore = hasNextPage && canPage;
 
   const merged = useMemo(() => {
     const fresh = data?.pages.flatMap((page) => page.items);
@@ -45,8 +46,9 @@ export function useSessions() {
       void syncOf(account).catchUp();
       await list.refetch();
     },
+    hasMore,
     loadMore() {
-      if (hasNextPage && canPage) void list.fetchNextPage({ cancelRefetch: false });
+      if (hasMore) void list.fetchNextPage({ cancelRefetch: false });
     },
     isLoadingMore: list.isFetchingNextPage,
   };

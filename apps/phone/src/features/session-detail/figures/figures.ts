@@ -27,6 +27,21 @@ const FORMATS = {
 
 export type FigureName = keyof typeof FORMATS;
 
+export const RUN_FIGURES: FigureName[] = [
+  'distM',
+  'durationS',
+  'avgSpeedMs',
+  'maxSpeedMs',
+  'max3sSpeedMs',
+  'pumpCount',
+  'avgPumpHz',
+  'distPerPumpM',
+  'glideCount',
+  'longestGlideS',
+  'avgHr',
+  'maxHr',
+];
+
 /** A figure that is left out is not shown; one that is null could not be measured. */
 export type FigureValues = Partial<Record<FigureName, number | null>>;
 

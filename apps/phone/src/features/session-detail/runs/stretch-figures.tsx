@@ -2,24 +2,9 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../../ui/banner';
 import { Section } from '../../../ui/section';
 import { FigureList } from '../figures/figure-list';
-import type { FigureName } from '../figures/figures.ts';
+import { RUN_FIGURES } from '../figures/figures.ts';
 import { isRun, type RideRun, type Stretch } from '../ride/ride.ts';
 import { t } from './strings.ts';
-
-const RUN_FIGURES: FigureName[] = [
-  'distM',
-  'durationS',
-  'avgSpeedMs',
-  'maxSpeedMs',
-  'max3sSpeedMs',
-  'pumpCount',
-  'avgPumpHz',
-  'distPerPumpM',
-  'glideCount',
-  'longestGlideS',
-  'avgHr',
-  'maxHr',
-];
 
 interface StretchFiguresProps {
   stretch: Stretch;
