@@ -18,6 +18,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Zurich',
     actionTimeout: 30_000,
+    // Requests that a service worker answers escape `page.route`. offline-launch.spec.ts allows it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: chromiumPath(), args: ['--enable-unsafe-swiftshader'] },
   },

@@ -2,9 +2,10 @@
 import { execFileSync } from 'node:child_process';
 import { copyFile, cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { basename, join, resolve } from 'node:path';
+import { basename, join, relative, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { buildServiceWorker } from './build-service-worker.ts';
 
 const APP_DIR = join(import.meta.dirname, '..');
 const BASE_URL = '/app';
@@ -34,7 +35,9 @@ function exportBundle(dir: string): void {
 }
 
 async function filesIn(dir: string): Promise<string[]> {
-  return (await readdir(dir, { recursive: true })).map((path) => path.replaceAll('\\', '/'));
+  return (await readdir(dir, { recursive: true, withFileTypes: true }))
+    .filter((entry) => entry.isFile())
+    .map((file) => relative(dir, join(file.parentPath, file.name)).replaceAll('\\', '/'));
 }
 
 /** Has the fonts load beside the script instead of after it. */
@@ -68,6 +71,7 @@ try {
   exportBundle(stage);
   for (const file of VENDOR_FILES) await copyFile(require.resolve(file), join(stage, basename(file)));
   await preloadFonts(stage);
+  await buildServiceWorker(stage, await filesIn(stage));
   const compressible = (await filesIn(stage)).filter((path) => COMPRESSIBLE.test(path));
   await Promise.all(compressible.map((path) => compress(join(stage, path))));
   await rm(outDir, { recursive: true, force: true });

@@ -4,6 +4,7 @@ import { ImportProvider } from '../features/import/import-provider';
 import { RulesProvider } from '../features/moderation/rules-gate';
 import { SyncProvider } from '../features/sync/sync-provider';
 import { PreloadMap } from '../map/engine';
+import { useOfflineCopy } from '../platform/offline-copy';
 import { Navigation, Screens } from './navigation';
 
 /** Everything that exists while a rider is signed in. It is mounted anew for each account. */
@@ -28,5 +29,6 @@ export function SignedIn({ account }: { account: Account }) {
 function LaunchRequests() {
   useRiderRefresh();
   useConfig();
+  useOfflineCopy();
   return null;
 }
