@@ -117,6 +117,8 @@ CREATE TABLE "session_figures" (
 	"avg_hr" double precision,
 	"max_hr" double precision,
 	"power_w" double precision,
+	"mean_cubed_speed" double precision,
+	"mean_inverse_speed" double precision,
 	"run_count" integer NOT NULL,
 	"longest_run_s" double precision,
 	"longest_run_m" double precision,
@@ -193,6 +195,7 @@ ALTER TABLE "session_figures" ADD CONSTRAINT "session_figures_session_id_session
 ALTER TABLE "session_figures" ADD CONSTRAINT "session_figures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_recordings" ADD CONSTRAINT "session_recordings_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_foil_id_foils_id_fk" FOREIGN KEY ("foil_id") REFERENCES "public"."foils"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shared_figures" ADD CONSTRAINT "shared_figures_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spot_bests" ADD CONSTRAINT "spot_bests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -222,6 +225,7 @@ CREATE INDEX "session_figures_record_foilTime" ON "session_figures" USING btree 
 CREATE INDEX "session_figures_record_pumpCount" ON "session_figures" USING btree ("user_id","simulated","pump_count" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_figures_record_power" ON "session_figures" USING btree ("user_id","simulated","power_w" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
 CREATE INDEX "sessions_history" ON "sessions" USING btree ("user_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_on_foil" ON "sessions" USING btree ("foil_id","started_at");--> statement-breakpoint
 CREATE INDEX "sessions_at_spot" ON "sessions" USING btree ("spot_id","shared","started_at","id");--> statement-breakpoint
 CREATE INDEX "spot_bests_ranking" ON "spot_bests" USING btree ("spot_id","metric","year","value");--> statement-breakpoint
 CREATE INDEX "spot_bests_session" ON "spot_bests" USING btree ("session_id");--> statement-breakpoint
