@@ -10,6 +10,7 @@ import { authRoutes } from '../auth/routes.ts';
 import { createTokens } from '../auth/tokens.ts';
 import { configRoutes } from '../config/routes.ts';
 import { feedbackRoutes } from '../feedback/routes.ts';
+import { foilRoutes } from '../foils/routes.ts';
 import { progressRoutes } from '../progress/routes.ts';
 import { recordRoutes } from '../records/routes.ts';
 import { readSecret } from '../secrets.ts';
@@ -61,6 +62,7 @@ export async function createApp(services: Services, apple: Apple | undefined): P
   accountDataRoutes(route, services, apple);
   feedbackRoutes(route, services);
   sessionRoutes(route, services);
+  foilRoutes(route, services);
   recordRoutes(route, services);
   progressRoutes(route, services);
   spotRoutes(route, services);

@@ -4,8 +4,10 @@ import type { SessionPatch } from '@pumpfoil/core/api/sessions';
 import { eq } from 'drizzle-orm';
 import { withRiderLock } from '../auth/riders.ts';
 import type { Db, Tx } from '../db/database.ts';
+import { refreshSessionPower } from '../foils/power.ts';
+import { requireOwnFoil } from '../foils/read.ts';
 import { requireCommunity } from '../http/community.ts';
-import { HttpError, notFound } from '../http/errors.ts';
+import { HttpError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
 import { refreshBestsOf } from '../sharing/bests.ts';
 import { requireSpotOnMap } from '../spots/session-spots.ts';
@@ -57,9 +59,10 @@ function analyseWith(services: EditServices, session: SessionRow, overrides: Ove
 }
 
 async function setFields(tx: Tx, session: SessionRow, fields: Fields): Promise<void> {
-  if (fields.foilId) throw notFound('foil');
+  if (fields.foilId) await requireOwnFoil(tx, session.userId, fields.foilId);
   if (fields.spotId && fields.spotId !== session.spotId) await requireSpotOnMap(tx, fields.spotId);
   if (Object.keys(fields).length > 0) await tx.update(sessions).set(fields).where(eq(sessions.id, session.id));
+  if (fields.foilId !== undefined) await refreshSessionPower(tx, session.id, fields.foilId);
   if ('shared' in fields || 'spotId' in fields) await refreshBestsOf(tx, session, { ...session, ...fields });
 }
 

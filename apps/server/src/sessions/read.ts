@@ -13,6 +13,8 @@ const {
   startedAt: _startedAt,
   simulated: _simulated,
   mostRunPumps: _mostRunPumps,
+  meanCubedSpeed: _meanCubedSpeed,
+  meanInverseSpeed: _meanInverseSpeed,
   method,
   ...statsColumns
 } = getTableColumns(sessionFigures);

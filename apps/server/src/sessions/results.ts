@@ -2,8 +2,10 @@ import { ANALYSIS_VERSION } from '@pumpfoil/core/analysis/analyse';
 import { largest } from '@pumpfoil/core/analysis/numbers';
 import { type AnalysedSession, type Override, statsSchema } from '@pumpfoil/core/analysis/schema';
 import type { Thresholds } from '@pumpfoil/core/analysis/thresholds';
+import { speedMoments } from '@pumpfoil/core/foils/speed-moments';
 import { and, eq } from 'drizzle-orm';
 import type { Tx } from '../db/database.ts';
+import { refreshSessionPower } from '../foils/power.ts';
 import type { Services } from '../services.ts';
 import { storeForCommunity } from '../sharing/store.ts';
 import { type SessionRow, sessionAnalyses, sessionFigures, sessionRecordings, sessions } from './tables.ts';
@@ -51,16 +53,18 @@ export async function storeResult(tx: Tx, session: SessionRow, result: Result): 
     .update(sessions)
     .set({ status: 'analyzed', rawDistanceM })
     .where(unchanged(session))
-    .returning({ sessionId: sessions.id, userId: sessions.userId });
+    .returning({ foilId: sessions.foilId });
   if (!current) return false;
 
   const { startedAt, simulated } = session;
   const mostRunPumps = largest(result.analysis.runs.map((run) => run.pumpCount));
-  const figures = { ...statsSchema.parse(result.analysis), startedAt, simulated, mostRunPumps, method };
+  const moments = speedMoments(result.analysis.runs, result.track);
+  const figures = { ...statsSchema.parse(result.analysis), ...moments, startedAt, simulated, mostRunPumps, method };
   await tx
     .insert(sessionFigures)
-    .values({ ...current, ...figures })
+    .values({ sessionId: session.id, userId: session.userId, ...figures })
     .onConflictDoUpdate({ target: sessionFigures.sessionId, set: figures });
+  if (current.foilId) await refreshSessionPower(tx, session.id, current.foilId);
   // An upsert would send the track to the database twice.
   await tx.delete(sessionAnalyses).where(eq(sessionAnalyses.sessionId, session.id));
   await tx.insert(sessionAnalyses).values({ sessionId: session.id, ...bulk });

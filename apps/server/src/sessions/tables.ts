@@ -3,6 +3,7 @@ import { RECORD_FIGURES } from '@pumpfoil/core/api/records';
 import { boolean, doublePrecision, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerColumn } from '../auth/tables.ts';
 import { bytea, instant } from '../db/columns.ts';
+import { foils } from '../foils/tables.ts';
 import { spots } from '../spots/tables.ts';
 
 // A session is spread over four tables by size, so that lists and records never read a recording or a track.
@@ -18,7 +19,7 @@ export const sessions = pgTable(
     status: text({ enum: ['analyzing', 'analyzed', 'failed'] }).notNull(),
     simulated: boolean().notNull(),
     rawDistanceM: doublePrecision().notNull(),
-    foilId: uuid(),
+    foilId: uuid().references(() => foils.id, { onDelete: 'set null' }),
     spotId: uuid().references(() => spots.id, { onDelete: 'set null' }),
     /** Where it was ridden, to match it with spots. Known once it is analysed, and in no answer. */
     lat: doublePrecision(),
@@ -31,6 +32,7 @@ export const sessions = pgTable(
   },
   (table) => [
     index('sessions_history').on(table.userId, table.startedAt, table.id),
+    index('sessions_on_foil').on(table.foilId, table.startedAt),
     index('sessions_at_spot').on(table.spotId, table.shared, table.startedAt, table.id),
   ],
 );
@@ -74,6 +76,9 @@ export const sessionFigures = pgTable(
     avgHr: doublePrecision(),
     maxHr: doublePrecision(),
     powerW: doublePrecision(),
+    /** See `speedMoments`: power follows from these two, the foil and the weight. */
+    meanCubedSpeed: doublePrecision(),
+    meanInverseSpeed: doublePrecision(),
     runCount: integer().notNull(),
     longestRunS: doublePrecision(),
     longestRunM: doublePrecision(),

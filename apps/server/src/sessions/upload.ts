@@ -4,6 +4,7 @@ import { FileError } from '@pumpfoil/core/recording/file-error';
 import { and, eq } from 'drizzle-orm';
 import { withRiderLock } from '../auth/riders.ts';
 import type { Tx } from '../db/database.ts';
+import { lastUsedFoilId } from '../foils/read.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Services } from '../services.ts';
 import { ownSession } from './access.ts';
@@ -76,7 +77,7 @@ async function insertSession(tx: Tx, userId: string, { id, facts, recording }: U
   // Two riders hold different locks, so between them the primary key decides.
   const [inserted] = await tx
     .insert(sessions)
-    .values({ id, userId, ...facts, status: 'analyzing' })
+    .values({ id, userId, ...facts, status: 'analyzing', foilId: lastUsedFoilId(tx, userId) })
     .onConflictDoNothing()
     .returning({ id: sessions.id });
   if (!inserted) throw new HttpError(409, 'id_taken', "Another rider has a session with this file's id.");

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, idSchema } from './endpoint.ts';
-import { typedText } from './text.ts';
+import { typedName } from './text.ts';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 
@@ -22,7 +22,12 @@ export type User = z.infer<typeof userSchema>;
 export const getMe = endpoint({ method: 'GET', path: '/me', summary: 'The signed-in rider', response: userSchema });
 
 const userPatchSchema = z
-  .strictObject({ displayName: typedText().min(1).max(MAX_DISPLAY_NAME_LENGTH), units: unitsSchema })
+  .strictObject({
+    displayName: typedName().max(MAX_DISPLAY_NAME_LENGTH),
+    units: unitsSchema,
+    /** Within the limits of /config. The power of every session follows. */
+    riderWeightKg: z.number().nullable(),
+  })
   .partial();
 export type UserPatch = z.infer<typeof userPatchSchema>;
 
