@@ -7,8 +7,11 @@ import { mapValues } from 'es-toolkit';
 import { type Rider, signIns } from '../auth/tables.ts';
 import type { Db } from '../db/database.ts';
 import { feedback } from '../feedback/tables.ts';
+import { foils } from '../foils/tables.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Download } from '../http/route.ts';
+import { exportModeration } from '../moderation/export.ts';
+import { removals } from '../moderation/tables.ts';
 import type { Services } from '../services.ts';
 import { readOwnRecording } from '../sessions/downloads.ts';
 import { readOwnSession } from '../sessions/read.ts';
@@ -25,16 +28,21 @@ type ExportServices = Services<'db' | 'pool'>;
  * Everything stored about a rider. It is read as the client takes it, outside any transaction, so that a slow download
  * holds neither a connection nor a thread, and memory holds one session at a time.
  */
-export function exportAccount(services: ExportServices, rider: Rider): Download {
+export async function exportAccount(services: ExportServices, rider: Rider): Promise<Download> {
   const { appleRefreshToken: _secret, ...user } = rider;
   const exportedAt = new Date();
+  const { blocks, reports } = await exportModeration(services.db, rider);
   const ownRows = (owner: PgColumn, key: PgColumn) => jsonArray(rowsOf(services.db, rider.id, owner, key));
   const json = jsonObject({
     exportedAt: jsonValue(exportedAt),
     user: jsonValue(user),
     signIns: ownRows(signIns.userId, signIns.id),
+    foils: ownRows(foils.ownerId, foils.id),
     spots: ownRows(spots.creatorId, spots.id),
     feedback: ownRows(feedback.userId, feedback.id),
+    blocks: jsonValue(blocks),
+    reports: jsonValue(reports),
+    removedByStaff: ownRows(removals.userId, removals.contentId),
     deletedSessions: ownRows(deletedSessions.userId, deletedSessions.sessionId),
     sessions: jsonArray(sessionsOf(services, rider.id), ({ session, recordingGzip }) =>
       jsonObject({
