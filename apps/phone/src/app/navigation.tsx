@@ -15,6 +15,7 @@ import { compareScreens } from '../features/compare/screens';
 import { historyScreens } from '../features/history/screens';
 import { homeScreens } from '../features/home/screens';
 import { moderationScreens } from '../features/moderation/screens';
+import { profileScreens } from '../features/profile/screens';
 import { progressScreens } from '../features/progress/screens';
 import { recordsScreens } from '../features/records/screens';
 import { sessionDetailScreens } from '../features/session-detail/screens';
@@ -36,6 +37,7 @@ const RootStack = createNativeStackNavigator({
     ...progressScreens,
     ...compareScreens,
     ...watchScreens,
+    ...profileScreens,
     ...communityScreens,
     ...moderationScreens,
   },

@@ -6,6 +6,7 @@ import { Icon } from '../../ui/icon';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { GUTTER, space } from '../../ui/theme';
+import { PrivacyButton } from '../privacy/privacy-button';
 import { APPLE_SIGN_IN_WORKS_HERE } from './apple';
 import { AppleSignIn } from './apple-sign-in';
 import { DrawnTrack } from './drawn-track';
@@ -34,11 +35,14 @@ export function SignInScreen({ linkFailure }: { linkFailure: unknown }) {
           <Button variant="plain" label={t('useLink')} onPress={() => setWithLink(true)} />
         )}
       </View>
-      <View style={styles.privacy}>
-        <Icon icon={Lock} color="muted" size={18} />
-        <Text variant="caption" color="muted" style={styles.privacyText}>
-          {t('privacy')}
-        </Text>
+      <View>
+        <View style={styles.privacy}>
+          <Icon icon={Lock} color="muted" size={18} />
+          <Text variant="caption" color="muted" style={styles.privacyText}>
+            {t('privacy')}
+          </Text>
+        </View>
+        <PrivacyButton />
       </View>
     </Screen>
   );

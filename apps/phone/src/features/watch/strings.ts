@@ -20,7 +20,6 @@ export const t = defineStrings('watch', {
     changeField: 'Change field',
     removeField: 'Remove field',
     units: 'Units',
-    knots: 'Knots',
     unitsNotSaved: 'The app keeps its old units, because the server could not be told. Send again when you are online.',
     alerts: 'Speed alerts',
     low: 'Low limit',
@@ -89,7 +88,6 @@ export const t = defineStrings('watch', {
     changeField: 'Feld ändern',
     removeField: 'Feld entfernen',
     units: 'Einheit',
-    knots: 'Knoten',
     unitsNotSaved:
       'Die App behält ihre bisherige Einheit, weil der Server nicht erreicht wurde. Sende noch einmal, wenn du online bist.',
     alerts: 'Tempoalarm',
@@ -159,7 +157,6 @@ export const t = defineStrings('watch', {
     changeField: 'Changer de champ',
     removeField: 'Retirer le champ',
     units: 'Unité',
-    knots: 'Nœuds',
     unitsNotSaved:
       'L’app garde son ancienne unité, car le serveur n’a pas pu être prévenu. Renvoie quand tu seras en ligne.',
     alerts: 'Alertes de vitesse',

@@ -5,8 +5,8 @@ import { useDiscardGuard } from '../../ui/discard';
 import { FormFailure } from '../../ui/form';
 import { Bleed, Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
-import { Segmented } from '../../ui/segmented';
 import { SwitchRow } from '../../ui/switch-row';
+import { UnitsChoice } from '../profile/units-choice';
 import { DeliveryNote } from './delivery-note';
 import { PagesEditor } from './pages-editor';
 import { draftOf } from './setup-form.ts';
@@ -44,15 +44,7 @@ export function WatchSetupScreen() {
         }}
       />
       <Section title={t('units')}>
-        <Segmented
-          label={t('units')}
-          options={[
-            { value: 'kmh', label: 'km/h' },
-            { value: 'kn', label: t('knots') },
-          ]}
-          value={units}
-          onChange={form.changeUnits}
-        />
+        <UnitsChoice value={units} onChange={form.changeUnits} />
       </Section>
       <AlertsSection form={form} />
       <ColoursSection form={form} />

@@ -1,0 +1,81 @@
+import { patchMe, type User } from '@pumpfoil/core/api/user';
+import { weightSchema } from '@pumpfoil/core/foils/limits';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { formatNumber } from '../../i18n/intl.ts';
+import { Button } from '../../ui/button';
+import { FormFailure, useForm } from '../../ui/form';
+import { Section } from '../../ui/section';
+import { TextField } from '../../ui/text-field';
+import { space } from '../../ui/theme';
+import { useToast } from '../../ui/toast';
+import { useRider } from '../auth/account';
+import { useConfig } from '../config/use-config';
+import { t } from './strings.ts';
+import { useDraft } from './use-draft';
+import { useUpdateRider } from './use-update-rider';
+
+const textsOf = ({ displayName, riderWeightKg: kg }: User) => ({
+  displayName,
+  riderWeightKg: kg === null ? '' : formatNumber(kg, String(kg).split('.')[1]?.length),
+});
+
+/** An empty field takes the weight away. */
+const blankAsNull = (text: string) => text.trim() || null;
+
+export function DetailsForm() {
+  const rider = useRider();
+  const toast = useToast();
+  const update = useUpdateRider();
+  const { foilLimits } = useConfig();
+  const saved = textsOf(rider);
+  const draft = useDraft('profile', saved);
+  const form = useForm({
+    schema: z.object({
+      displayName: patchMe.body.shape.displayName,
+      riderWeightKg: z.preprocess(blankAsNull, weightSchema(foilLimits).nullable()),
+    }),
+    initialValues: { ...saved, ...draft.typed() },
+    async onSubmit(details, { resetForm }) {
+      const updated = await update.mutateAsync(details);
+      draft.clear();
+      resetForm({ values: textsOf(updated) });
+      toast({ text: t('saved') });
+    },
+  });
+  const unsaved = form.values.displayName !== saved.displayName || form.values.riderWeightKg !== saved.riderWeightKg;
+
+  // A field that the rider has not typed in follows a change made elsewhere.
+  const follow = useEffectEvent((changed: User) => form.setValues({ ...textsOf(changed), ...draft.typed() }));
+  useEffect(() => void follow(rider), [rider]);
+
+  return (
+    <Section title={t('details')}>
+      <View style={styles.form}>
+        <TextField
+          {...draft.keeping('displayName', form.field('displayName'))}
+          label={t('displayName')}
+          hint={t('displayNameHint')}
+          autoCapitalize="words"
+          autoComplete="nickname"
+          readOnly={form.isSubmitting}
+          onSubmitEditing={form.submit}
+        />
+        <TextField
+          {...draft.keeping('riderWeightKg', form.field('riderWeightKg'))}
+          label={t('weight')}
+          hint={t('weightHint')}
+          unit="kg"
+          inputMode="decimal"
+          readOnly={form.isSubmitting}
+          onSubmitEditing={form.submit}
+        />
+        {unsaved && <FormFailure form={form} />}
+        {unsaved && <Button label={t('saveChanges')} busy={form.isSubmitting} onPress={form.submit} />}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.md } });
