@@ -18,6 +18,10 @@ const typed = (schema: z.ZodNumber, read: (text: string) => number) =>
 export const weightSchema = ({ riderWeightKg: { min, max } }: Limits) =>
   typed(z.number().min(min).max(max), parseDecimal);
 
+/** For a field that may be left empty, which takes the weight away. */
+export const optionalWeightSchema = (limits: Limits) =>
+  z.preprocess((text: string) => text.trim() || null, weightSchema(limits).nullable());
+
 /**
  * The limits of a foil's dimensions, for the form and the API alike. A dimension that is unchanged from one of
  * `origins` (its catalogue entry, or the foil as it was saved) is exempt: many real wings are beyond the limits.
