@@ -12,6 +12,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 import { communityScreens } from '../features/community/screens';
 import { compareScreens } from '../features/compare/screens';
+import { foilScreens } from '../features/foils/screens';
 import { historyScreens } from '../features/history/screens';
 import { homeScreens } from '../features/home/screens';
 import { moderationScreens } from '../features/moderation/screens';
@@ -36,6 +37,7 @@ const RootStack = createNativeStackNavigator({
     ...recordsScreens,
     ...progressScreens,
     ...compareScreens,
+    ...foilScreens,
     ...watchScreens,
     ...profileScreens,
     ...communityScreens,

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { Screen } from '../../ui/screen';
 import { SessionCommunity } from '../community/session/session-community';
 import { CompareRunRow } from '../compare/compare-run-row';
+import { SessionFoil } from '../foils/session-foil';
 import { HeldRecords } from '../records/held-records';
 import type { OpenedSession } from '../sessions/listed-session.ts';
 import { DeleteSession } from './actions/delete-session';
@@ -58,6 +59,7 @@ export function OwnSession({ session, preview }: OwnSessionProps) {
       ride={ride}
       underHeadline={<HeldRecords sessionId={session.id} />}
       runActions={(run) => <CompareRunRow sessionId={session.id} run={run} />}
+      underEffort={!session.onPhone && <SessionFoil session={session} />}
       status={status}
       caption={caption}
       verdicts={session.analysis ? verdicts : undefined}
