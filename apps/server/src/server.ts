@@ -39,7 +39,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     const jobs = await startJobs(database, [analysisQueue, reanalysisQueue], onError);
     closers.push(() => jobs.stop());
 
-    const services: Services = { settings, log, db: database.db, jobs, pool };
+    const services: Services = { settings, log, db: database.db, listen: database.listen, jobs, pool };
     if (settings.role !== 'api') {
       await workOnAnalyses(services);
       await workOnReanalyses(services);

@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import type { Db } from './db/database.ts';
+import type { Database, Db } from './db/database.ts';
 import type { Jobs } from './jobs/jobs.ts';
 import type { RecordingPool } from './sessions/recording-pool.ts';
 import type { Settings } from './settings.ts';
@@ -8,6 +8,7 @@ interface AllServices {
   settings: Settings;
   log: Logger;
   db: Db;
+  listen: Database['listen'];
   jobs: Jobs;
   pool: RecordingPool;
 }

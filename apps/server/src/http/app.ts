@@ -8,6 +8,8 @@ import type { Apple } from '../auth/apple.ts';
 import { createGuards } from '../auth/guards.ts';
 import { authRoutes } from '../auth/routes.ts';
 import { createTokens } from '../auth/tokens.ts';
+import { chatRoutes } from '../chat/routes.ts';
+import { asksForSocket, serveChatSockets } from '../chat/sockets.ts';
 import { configRoutes } from '../config/routes.ts';
 import { feedbackRoutes } from '../feedback/routes.ts';
 import { foilRoutes } from '../foils/routes.ts';
@@ -40,6 +42,7 @@ export async function createApp(services: Services, apple: Apple | undefined): P
     connectionTimeout: STALLED_MS,
     return503OnClosing: false,
     frameworkErrors: sendError,
+    http: { shouldUpgradeCallback: asksForSocket },
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -53,6 +56,7 @@ export async function createApp(services: Services, apple: Apple | undefined): P
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(multipart);
   await serveOpenApi(app);
+  await serveChatSockets(app, services, tokens);
   await serveWebApp(app, settings.webDir);
 
   const route = createRoute(app, guards, settings);
@@ -67,6 +71,7 @@ export async function createApp(services: Services, apple: Apple | undefined): P
   progressRoutes(route, services);
   spotRoutes(route, services);
   sharingRoutes(route, services);
+  chatRoutes(route, services);
   return app;
 }
 
