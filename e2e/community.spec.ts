@@ -1,3 +1,4 @@
+import { acceptRules } from '@pumpfoil/core/api/moderation';
 import { getSession, patchSession } from '@pumpfoil/core/api/sessions';
 import { createSpot, listSpots } from '@pumpfoil/core/api/spots';
 import { patchMe } from '@pumpfoil/core/api/user';
@@ -28,6 +29,7 @@ test('acceptance 9: a spot needs a name, and then appears on the map', async ({ 
   await expect(button(page, 'Save')).toBeDisabled();
   await context.setOffline(false);
   await button(page, 'Save').click();
+  await button(page, 'Accept the rules').click();
   await expect(marker(page, 'North <b>dock</b>')).toBeInViewport();
   await expectAccessible(page);
 
@@ -74,6 +76,7 @@ test('a session adds a spot at its first run or takes its twin, and follows a re
 }) => {
   const session = await rider.addSession(ride({ origin: { lat: 60, lon: 10 } }).bytes);
   const place = placeOf(session);
+  await rider.call(acceptRules);
   await addSpot(await server.signIn(), 'Old pier', positionAt(place, { eastM: 60, northM: 0 }));
   const spotRow = button(page, /^Spot /);
   async function addFromSession() {
@@ -143,6 +146,7 @@ test('one rider previews and shares, another views, and unsharing takes it away'
   await expectSharedView(page);
   await button(page, 'Back').click();
   await shareSwitch.click();
+  await button(page, 'Accept the rules').click();
   await expect(shareSwitch).toBeChecked();
 
   const other = await (await browser.newContext()).newPage();
@@ -155,6 +159,7 @@ test('one rider previews and shares, another views, and unsharing takes it away'
   await expectAccessible(other);
   await button(other, /Rider A.*runs?$/).click();
   await expectSharedView(other);
+  await expect(button(other, /^Report or block/)).toBeVisible();
   await expectAccessible(other);
 
   await shareSwitch.click();

@@ -3,11 +3,13 @@ import type { Override } from '@pumpfoil/core/analysis/schema';
 import type { SessionPatch } from '@pumpfoil/core/api/sessions';
 import { eq } from 'drizzle-orm';
 import { withRiderLock } from '../auth/riders.ts';
+import type { Rider } from '../auth/tables.ts';
 import type { Db, Tx } from '../db/database.ts';
 import { refreshSessionPower } from '../foils/power.ts';
 import { requireOwnFoil } from '../foils/read.ts';
 import { requireCommunity } from '../http/community.ts';
 import { HttpError } from '../http/errors.ts';
+import { requireShareable, requireUnbanned } from '../moderation/access.ts';
 import type { Services } from '../services.ts';
 import { refreshBestsOf } from '../sharing/bests.ts';
 import { requireSpotOnMap } from '../spots/session-spots.ts';
@@ -30,17 +32,17 @@ export async function editSession(
   // Taking a session out of the community stays possible while that is switched off.
   if (fields.shared || fields.spotId) requireCommunity(services.settings);
   if (!overrides) {
-    return withRiderLock(db, userId, async (tx) => setFields(tx, await requireOwnSession(tx, userId, id), fields));
+    return withRiderLock(db, userId, (tx, rider) => setFields(tx, rider, id, fields));
   }
   // The analysis runs outside the lock. A round is repeated only if another change to this session got in first.
   for (let stored = false; !stored; ) {
     const session = await requireOwnSession(db, userId, id);
     const result = await analyseWith(services, session, overrides);
     if (!result) continue;
-    stored = await withRiderLock(db, userId, async (tx) => {
+    stored = await withRiderLock(db, userId, async (tx, rider) => {
       if (!(await storeResult(tx, session, result))) return false;
       await tx.update(sessions).set({ overrides, inputsId: randomUUID() }).where(eq(sessions.id, id));
-      await setFields(tx, await requireOwnSession(tx, userId, id), fields);
+      await setFields(tx, rider, id, fields);
       return true;
     });
   }
@@ -58,7 +60,10 @@ function analyseWith(services: EditServices, session: SessionRow, overrides: Ove
   });
 }
 
-async function setFields(tx: Tx, session: SessionRow, fields: Fields): Promise<void> {
+async function setFields(tx: Tx, rider: Rider, id: string, fields: Fields): Promise<void> {
+  const session = await requireOwnSession(tx, rider.id, id);
+  if (fields.shared) await requireShareable(tx, rider, id);
+  if (fields.spotId) requireUnbanned(rider);
   if (fields.foilId) await requireOwnFoil(tx, session.userId, fields.foilId);
   if (fields.spotId && fields.spotId !== session.spotId) await requireSpotOnMap(tx, fields.spotId);
   if (Object.keys(fields).length > 0) await tx.update(sessions).set(fields).where(eq(sessions.id, session.id));

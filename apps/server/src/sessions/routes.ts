@@ -34,7 +34,7 @@ export function sessionRoutes(route: Route, services: Services): void {
 
   route(viewSession, async ({ rider, params, reply }) => {
     const own = await readSessionState(db, rider.id, params.id);
-    if (!own && !settings.communityEnabled) throw notFound('session');
+    if (!own && (!settings.communityEnabled || rider.bannedAt)) throw notFound('session');
     // No cache may keep the shared view, so that unsharing takes effect at once.
     if (!own) return readSharedSession(db, rider.id, params.id);
     if (clientHasCurrent(reply, own)) return reply.code(304).send();

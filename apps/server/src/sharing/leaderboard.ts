@@ -2,6 +2,7 @@ import { LEADERBOARD_LENGTH, type LeaderboardQuery, type Standing } from '@pumpf
 import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
 import { users } from '../auth/tables.ts';
 import type { Db } from '../db/database.ts';
+import { visibleTo } from '../moderation/visibility.ts';
 import { sessions } from '../sessions/tables.ts';
 import { publicRiderColumns } from './read.ts';
 import { ALL_TIME, spotBests } from './tables.ts';
@@ -36,7 +37,12 @@ export async function readLeaderboard(
   spotId: string,
   { metric, year = ALL_TIME }: LeaderboardQuery,
 ): Promise<Standing[]> {
-  const onBoard = and(eq(spotBests.spotId, spotId), eq(spotBests.metric, metric), eq(spotBests.year, year));
+  const onBoard = and(
+    eq(spotBests.spotId, spotId),
+    eq(spotBests.metric, metric),
+    eq(spotBests.year, year),
+    visibleTo(viewerId, spotBests.userId),
+  );
   const best = await readBests(db, onBoard);
   const leaders = best.map((row) => ({ ...row, rank: 1 + best.findIndex(({ value }) => value === row.value) }));
   if (best.length < LEADERBOARD_LENGTH || best.some(({ rider }) => rider.id === viewerId)) return leaders;

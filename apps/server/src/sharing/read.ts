@@ -5,6 +5,7 @@ import { users } from '../auth/tables.ts';
 import type { Db } from '../db/database.ts';
 import { notFound } from '../http/errors.ts';
 import { newestFirst, type PageRequest } from '../http/pages.ts';
+import { visibleTo } from '../moderation/visibility.ts';
 import { sessionAnalyses, sessions } from '../sessions/tables.ts';
 import { spotNameColumn } from '../spots/session-spots.ts';
 import { sharedFigures } from './tables.ts';
@@ -28,7 +29,7 @@ const withTextTimes = <Row extends { startedAt: Date; endedAt: Date }>({ started
   endedAt: endedAt.toISOString(),
 });
 
-const isSharedWith = (_viewerId: string) => eq(sessions.shared, true);
+const isSharedWith = (viewerId: string) => and(eq(sessions.shared, true), visibleTo(viewerId, sessions.userId));
 
 /** The shared view of a session that is shared with the viewer, or is the viewer's own. */
 export async function readSharedSession(db: Db, viewerId: string, id: string): Promise<SharedSession> {

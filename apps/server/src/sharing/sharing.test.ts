@@ -13,7 +13,8 @@ after(() => server.stop());
 
 const NOT_FOUND = { status: 404, code: 'not_found' };
 const patch = (rider, { id }, body) => rider.call(patchSession, { params: { id }, body });
-const newSpot = (rider) => rider.call(createSpot, { body: { name: randomUUID(), lat: 0, lon: 0 } });
+let spotCount = 0;
+const newSpot = (rider) => rider.call(createSpot, { body: { name: 'Dock', lat: 0, lon: spotCount++ } });
 
 async function share(rider, spot, scenes, { startedAt = '2026-06-01T09:00:00Z', ...header } = {}) {
   const recording = scriptedRide(rest(), ...scenes, rest());

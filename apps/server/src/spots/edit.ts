@@ -3,6 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { withRiderLock } from '../auth/riders.ts';
 import type { Db, Tx } from '../db/database.ts';
 import { HttpError } from '../http/errors.ts';
+import { requireCivil } from '../moderation/filter.ts';
 import { sessions } from '../sessions/tables.ts';
 import { refreshBests } from '../sharing/bests.ts';
 import { isOnMap, requireSpot } from './access.ts';
@@ -11,7 +12,10 @@ import { foldName } from './names.ts';
 import { fillInSpot } from './session-spots.ts';
 import { type SpotRow, spots } from './tables.ts';
 
-const named = (name: string) => ({ name, foldedName: foldName(name) });
+function named(name: string) {
+  requireCivil(name);
+  return { name, foldedName: foldName(name) };
+}
 
 /** A request that is sent again, or by two riders on one dock, gives the same spot. */
 async function findOrInsert(tx: Tx, creatorId: string, { name, ...position }: NewSpot): Promise<SpotRow> {

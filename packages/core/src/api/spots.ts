@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, idParams, idSchema, pageOf, pageQuery } from './endpoint.ts';
-import { typedText } from './text.ts';
+import { typedName, typedText } from './text.ts';
 
 export const MAX_SPOT_NAME_LENGTH = 60;
 /** A session belongs to the nearest spot within this distance. */
@@ -11,11 +11,7 @@ export const TWIN_RADIUS_M = 100;
 export const latSchema = z.number().min(-90).max(90);
 export const lonSchema = z.number().min(-180).max(180);
 
-/** One line. Characters that draw nothing do not make a name. */
-export const spotNameSchema = typedText()
-  .overwrite((name) => (/[^\s\p{C}\p{DI}]/u.test(name) ? name.replace(/[\s\p{Cc}]+/gu, ' ').trim() : ''))
-  .min(1)
-  .max(MAX_SPOT_NAME_LENGTH);
+export const spotNameSchema = typedName().max(MAX_SPOT_NAME_LENGTH);
 
 export const spotSchema = z.object({
   id: idSchema,

@@ -6,6 +6,7 @@ import { ErrorBoundary } from '../../ui/error-boundary';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { useConfig } from '../config/use-config';
+import { BanGate } from '../moderation/ban-gate';
 import { t } from './strings.ts';
 
 /** The `layout` of every screen of the community, which a link may open while the server has it switched off. */
@@ -13,7 +14,13 @@ export const communityLayout = ({ children }: { children: ReactElement }) => <Co
 
 function CommunityGate({ children }: { children: ReactElement }) {
   const navigation = useNavigation();
-  if (useConfig().community_enabled) return <ErrorBoundary>{children}</ErrorBoundary>;
+  if (useConfig().community_enabled) {
+    return (
+      <ErrorBoundary>
+        <BanGate>{children}</BanGate>
+      </ErrorBoundary>
+    );
+  }
   return (
     <Screen>
       <EmptyState icon={UsersRound} title={t('switchedOff')}>

@@ -4,6 +4,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { FormFailure } from '../../ui/form';
 import { Row } from '../../ui/row';
 import { SwitchRow } from '../../ui/switch-row';
+import { useRulesGate } from '../moderation/rules-gate';
 import type { OpenedSession } from '../sessions/listed-session.ts';
 import { usePatchSession } from '../sessions/mutations';
 import { t } from './strings.ts';
@@ -11,6 +12,12 @@ import { t } from './strings.ts';
 /** Shows only what the server has confirmed, so that a session never looks private while it is not. */
 export function ShareSwitch({ session: { id, shared, spotId } }: { session: OpenedSession }) {
   const patch = usePatchSession(id);
+  const ensureRules = useRulesGate();
+
+  async function setShared(wanted: boolean) {
+    if (!wanted || (await ensureRules())) patch.mutate({ shared: wanted });
+  }
+
   return (
     <>
       <SwitchRow
@@ -18,7 +25,7 @@ export function ShareSwitch({ session: { id, shared, spotId } }: { session: Open
         title={t('share')}
         subtitle={t(shared ? (spotId ? 'sharedAtSpot' : 'sharedWithoutSpot') : 'private')}
         value={shared}
-        onChange={(wanted) => patch.mutate({ shared: wanted })}
+        onChange={setShared}
       />
       <FormFailure form={{ failure: patch.error }} />
     </>

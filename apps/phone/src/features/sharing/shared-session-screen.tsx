@@ -8,6 +8,7 @@ import { Banner } from '../../ui/banner';
 import { Screen } from '../../ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/states';
 import { useAccount, useFormat } from '../auth/account';
+import { ModerationButton } from '../moderation/moderation-button';
 import type { Ride } from '../session-detail/ride/ride.ts';
 import { RideView } from '../session-detail/ride/ride-view';
 import { SessionCaption } from '../session-detail/session-caption';
@@ -24,7 +25,9 @@ export function SharedSessionScreen({ route }: StaticScreenProps<{ id: string }>
   const session = isGone(error) ? undefined : data;
 
   const title = session ? format.date(session.startedAt, session.timeZone) : t('title');
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useLayoutEffect(() => {
+    navigation.setOptions({ title, headerRight: () => session && <SessionModeration session={session} /> });
+  }, [navigation, title, session]);
 
   if (session) return <SharedRide key={session.id} session={session} />;
   if (isGone(error))
@@ -34,6 +37,13 @@ export function SharedSessionScreen({ route }: StaticScreenProps<{ id: string }>
       </Screen>
     );
   return <Screen>{error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}</Screen>;
+}
+
+function SessionModeration({ session: { id, rider } }: { session: SharedSession }) {
+  const navigation = useNavigation();
+  const isOwn = rider.id === useAccount().id;
+  if (isOwn) return null;
+  return <ModerationButton content={{ kind: 'session', id }} author={rider} onBlocked={() => navigation.goBack()} />;
 }
 
 function SharedRide({ session }: { session: SharedSession }) {

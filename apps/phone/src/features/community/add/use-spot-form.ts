@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { useForm } from '../../../ui/form';
 import { useAccount } from '../../auth/account';
+import { useRulesGate } from '../../moderation/rules-gate';
 import { useCreateSpot } from '../mutations.ts';
 import { t } from '../strings.ts';
 import { parseCoordinates, writeCoordinates } from './coordinates.ts';
@@ -22,6 +23,7 @@ const formSchema = z.object({
 export function useSpotForm(pin: Position | undefined, onSpot: (spot: Spot) => Promise<void>) {
   const { api } = useAccount();
   const creation = useCreateSpot();
+  const ensureRules = useRulesGate();
   const [question, setQuestion] = useState<TwinQuestion>();
 
   async function offerTwins({ lat, lon }: NewSpot) {
@@ -37,6 +39,7 @@ export function useSpotForm(pin: Position | undefined, onSpot: (spot: Spot) => P
     initialValues: { name: '', coordinates: pin ? writeCoordinates(pin) : '' },
     messages: { noPin: t('noPin') },
     async onSubmit({ name, coordinates }) {
+      if (!(await ensureRules())) return;
       const wanted = { name, ...coordinates };
       const choice = await offerTwins(wanted);
       if (choice === 'neither') return;

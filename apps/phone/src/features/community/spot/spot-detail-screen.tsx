@@ -10,6 +10,7 @@ import { Section } from '../../../ui/section';
 import { EmptyState, ErrorState, LoadingState } from '../../../ui/states';
 import { space } from '../../../ui/theme';
 import { useAccount } from '../../auth/account';
+import { ModerationButton } from '../../moderation/moderation-button';
 import { isGone } from '../../sessions/session-cache';
 import { Leaderboard, useBoardChoice } from '../../sharing/leaderboard';
 import { useSpotSessions } from '../../sharing/queries.ts';
@@ -51,7 +52,7 @@ function SpotActions({ spot }: { spot: Spot }) {
   return (
     <>
       <RefreshButton onRefresh={useRefreshCommunity()} />
-      {isCreator && <EditSpot spot={spot} />}
+      {isCreator ? <EditSpot spot={spot} /> : <ModerationButton content={{ kind: 'spot', id: spot.id }} />}
     </>
   );
 }
