@@ -82,6 +82,5 @@ export function writeGpx({ gzip, name }: { gzip: Uint8Array; name: string }): Ui
 /** Gzip members in a row unpack as one stream, so the whole text never has to be in memory. */
 export function writeGzippedJson(gzip: Uint8Array): Uint8Array {
   const pieces = recordingToJson(decodeSessionFile(gunzipSync(gzip)));
-  // A member is a view of a much larger buffer, which the copy lets go of.
-  return Buffer.concat(Array.from(pieces, (piece) => new Uint8Array(gzipSync(piece, { level: GZIP_LEVEL }))));
+  return Buffer.concat(Array.from(pieces, (piece) => gzipSync(piece, { level: GZIP_LEVEL })));
 }

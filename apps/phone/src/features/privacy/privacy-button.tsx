@@ -1,4 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
@@ -11,7 +12,7 @@ export function PrivacyButton() {
   const [queryClient] = useState(() => new QueryClient());
   return (
     <QueryClientProvider client={queryClient}>
-      <Button variant="plain" label={t('open')} onPress={() => setOpen(true)} />
+      <Button variant="plain" icon={Info} label={t('open')} onPress={() => setOpen(true)} />
       <Sheet visible={open} title={t('title')} onClose={() => setOpen(false)}>
         <PrivacyNotice />
       </Sheet>

@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/define-strings.ts';
 export const t = defineStrings('privacy', {
   en: {
     title: 'Privacy',
-    open: 'What is stored, and who sees it',
+    open: 'More on privacy',
     promise: 'No ads, no analytics, no tracking. Nothing about you is sold.',
     stored: 'What is stored',
     account: 'Your account',
@@ -48,7 +48,7 @@ export const t = defineStrings('privacy', {
   },
   de: {
     title: 'Datenschutz',
-    open: 'Was gespeichert wird und wer es sieht',
+    open: 'Mehr zum Datenschutz',
     promise: 'Keine Werbung, keine Analysedienste, kein Tracking. Nichts über dich wird verkauft.',
     stored: 'Was gespeichert wird',
     account: 'Dein Konto',
@@ -94,7 +94,7 @@ export const t = defineStrings('privacy', {
   },
   fr: {
     title: 'Confidentialité',
-    open: 'Ce qui est enregistré, et qui le voit',
+    open: 'Plus sur la confidentialité',
     promise: 'Ni publicité, ni mesure d’audience, ni pistage. Rien sur toi n’est vendu.',
     stored: 'Ce qui est enregistré',
     account: 'Ton compte',

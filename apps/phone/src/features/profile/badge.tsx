@@ -19,8 +19,8 @@ function polygon(corners: number, ...radii: number[]): string {
 
 /** Front wings seen from above, stacked like stripes of rank. */
 function wings(count: number): string {
-  const tipY = (index: number) => MIDDLE + 3.5 + (index - (count - 1) / 2) * WING_PITCH;
-  return Array.from({ length: count }, (_, index) => `M11 ${tipY(index)}q13 -14 26 0q-13 -4 -26 0Z`).join('');
+  const tipY = (index: number) => MIDDLE + 4 + (index - (count - 1) / 2) * WING_PITCH;
+  return Array.from({ length: count }, (_, index) => `M11 ${tipY(index)}q5 -6 13 -9q8 3 13 9l-13 -3.5Z`).join('');
 }
 
 const RING = 'M24 3a21 21 0 1 0 0 42a21 21 0 1 0 0 -42Z';

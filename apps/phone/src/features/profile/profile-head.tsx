@@ -10,7 +10,7 @@ export function ProfileHead() {
     <View style={styles.head}>
       <Badge level={badgeLevel} size={72} />
       <View style={styles.words}>
-        <Text variant="figure" heading numberOfLines={3}>
+        <Text variant="title" heading numberOfLines={3}>
           {displayName}
         </Text>
         <Text variant="label" color="muted" aria-hidden>
