@@ -5,7 +5,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useRecords } from '../records/use-records.ts';
 import { useSessions } from '../sessions/use-sessions';
-import { SIDES, type Side } from './run-choice.ts';
+import { parseChoice, SIDES, type Side } from './run-choice.ts';
 import { RunComparison } from './run-comparison';
 import { RunPicker } from './run-picker';
 import { RunSlot } from './run-slot';
@@ -13,17 +13,18 @@ import { t } from './strings.ts';
 
 type Choices = { a?: string; b?: string };
 
-/** Until the rider chooses: the best run of their latest session, against their best run of all. */
+/** Until the rider chooses: the latest session's best run, against the record or else the best of another session. */
 function useChoices(chosen: Choices | undefined): Choices {
-  const latest = useSessions().sessions.find(({ stats }) => stats?.runCount)?.id;
-  const record = useRecords().data?.find(({ metric }) => metric === 'longestRunDist')?.sessionId;
-  const a = chosen?.a ?? latest;
-  // A run of the record's own session may be the record itself.
-  return { a, b: chosen?.b ?? (record && !a?.startsWith(record) ? record : undefined) };
+  const recent = useSessions().sessions.flatMap(({ id, stats }) => (stats?.runCount ? id : []));
+  const records = useRecords();
+  const record = records.data?.find(({ metric }) => metric === 'longestRunDist')?.sessionId;
+  const a = chosen?.a ?? recent.at(0);
+  const rivals = records.isPending ? [] : [record, ...recent];
+  return { a, b: chosen?.b ?? rivals.find((id) => id && a && id !== parseChoice(a).sessionId) };
 }
 
 export function CompareRunsScreen({ route }: StaticScreenProps<Choices | undefined>) {
-  const navigation = useNavigation('CompareRuns');
+  const navigation = useNavigation();
   const choices = useChoices(route.params);
   const { a, b } = choices;
   const [picking, setPicking] = useState<Side>();
@@ -40,7 +41,7 @@ export function CompareRunsScreen({ route }: StaticScreenProps<Choices | undefin
           onClose={() => setPicking(undefined)}
           onChoose={(choice) => {
             setPicking(undefined);
-            navigation.setParams({ ...choices, [picking.param]: choice });
+            navigation.navigate('CompareRuns', { ...choices, [picking.param]: choice });
           }}
         />
       )}

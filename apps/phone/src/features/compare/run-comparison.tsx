@@ -19,7 +19,7 @@ export function RunComparison({ a, b }: { a: string; b: string }) {
     <>
       <RunsChart runs={runs} />
       <Section title={t('figures')} action={<PairHeadings />}>
-        {RUN_FIGURES.filter((name) => runs.some(({ run }) => run[name] != null)).map((name) => (
+        {RUN_FIGURES.filter((name) => runs.some(({ run }) => quantityOf(format, run, name))).map((name) => (
           <PairRow
             key={name}
             label={figureLabel(name)}

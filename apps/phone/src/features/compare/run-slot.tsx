@@ -27,7 +27,7 @@ function ChosenSlot({ choice, ...slot }: Props & { choice: string }) {
   if (error) return <SlotRow title={t('choose')} subtitle={errorText(error)} {...slot} />;
   if (!session || !runs) return <SlotRow title={common('loading')} {...slot} />;
   if (!chosen) return <SlotRow title={t('choose')} subtitle={t('gone')} {...slot} />;
-  const number = runs.findIndex((run) => run === chosen.run) + 1;
+  const number = runs.indexOf(chosen.run) + 1;
   return (
     <SlotRow
       title={`${format.date(session.startedAt, session.timeZone)} · ${runText('run', { number })}`}

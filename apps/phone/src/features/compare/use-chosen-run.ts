@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { bestRunOf, contains } from '../session-detail/ride/ride.ts';
+import { bestRunOf, contains, type RideRun } from '../session-detail/ride/ride.ts';
 import { useSession } from '../sessions/use-session';
 import { type ChosenRun, parseChoice } from './run-choice.ts';
 
@@ -7,7 +7,7 @@ import { type ChosenRun, parseChoice } from './run-choice.ts';
 export function useChosenRun(choice: string) {
   const { sessionId, t } = parseChoice(choice);
   const { session, preview, error, refetch } = useSession(sessionId);
-  const runs = (session?.analysis ?? preview?.analysis)?.runs;
+  const runs: RideRun[] | undefined = (session?.analysis ?? preview?.analysis)?.runs;
   const track = session?.track ?? preview?.track;
   const chosen = useMemo((): ChosenRun | undefined => {
     const run = t === undefined ? bestRunOf(runs ?? []) : runs?.find((span) => contains(span, t));
