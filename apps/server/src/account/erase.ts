@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { endAllSignIns } from '../auth/sign-ins.ts';
 import { type Rider, users } from '../auth/tables.ts';
+import { disownMessages } from '../chat/write.ts';
 import { forgetHitsOf } from '../db/rate-limit-store.ts';
 import { releaseSharedFoils } from '../foils/edit.ts';
 import type { Services } from '../services.ts';
@@ -16,6 +17,7 @@ export function eraseAccount({ db, jobs }: Services<'db' | 'jobs'>, userId: stri
     const [rider] = await tx.select().from(users).where(eq(users.id, userId)).for('update');
     if (!rider) return undefined;
     await endAllSignIns(tx, userId);
+    await disownMessages(tx, userId);
     await releaseSharedFoils(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
     await removeJobsOfDeletedSessions(tx, jobs);

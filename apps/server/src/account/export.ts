@@ -5,6 +5,7 @@ import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { mapValues } from 'es-toolkit';
 import { type Rider, signIns } from '../auth/tables.ts';
+import { messages } from '../chat/tables.ts';
 import type { Db } from '../db/database.ts';
 import { feedback } from '../feedback/tables.ts';
 import { foils } from '../foils/tables.ts';
@@ -39,6 +40,7 @@ export async function exportAccount(services: ExportServices, rider: Rider): Pro
     signIns: ownRows(signIns.userId, signIns.id),
     foils: ownRows(foils.ownerId, foils.id),
     spots: ownRows(spots.creatorId, spots.id),
+    messages: ownRows(messages.userId, messages.id),
     feedback: ownRows(feedback.userId, feedback.id),
     blocks: jsonValue(blocks),
     reports: jsonValue(reports),
