@@ -3,6 +3,7 @@ import type { signInWithApple } from '@pumpfoil/core/api/auth';
 import { lt } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../db/database.ts';
+import { isAbusive } from '../moderation/filter.ts';
 import { type Apple, appleRejected } from './apple.ts';
 import { DEFAULT_DISPLAY_NAME, fitDisplayName } from './riders.ts';
 import { type Rider, usedNonces, users } from './tables.ts';
@@ -36,7 +37,7 @@ export async function findAppleRider(
     const account = { appleSub: identity.sub, appleRefreshToken: grant?.refreshToken };
     const [rider] = await tx
       .insert(users)
-      .values({ ...account, displayName: fitDisplayName(name || DEFAULT_DISPLAY_NAME) })
+      .values({ ...account, displayName: name && !isAbusive(name) ? fitDisplayName(name) : DEFAULT_DISPLAY_NAME })
       .onConflictDoUpdate({ target: users.appleSub, set: account })
       .returning();
     return rider;

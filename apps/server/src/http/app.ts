@@ -13,6 +13,7 @@ import { asksForSocket, serveChatSockets } from '../chat/sockets.ts';
 import { configRoutes } from '../config/routes.ts';
 import { feedbackRoutes } from '../feedback/routes.ts';
 import { foilRoutes } from '../foils/routes.ts';
+import { moderationRoutes } from '../moderation/routes.ts';
 import { progressRoutes } from '../progress/routes.ts';
 import { recordRoutes } from '../records/routes.ts';
 import { readSecret } from '../secrets.ts';
@@ -71,6 +72,7 @@ export async function createApp(services: Services, apple: Apple | undefined): P
   progressRoutes(route, services);
   spotRoutes(route, services);
   sharingRoutes(route, services);
+  moderationRoutes(route, services);
   chatRoutes(route, services);
   return app;
 }

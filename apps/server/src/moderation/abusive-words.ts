@@ -46,4 +46,4 @@ for (const word of [ENGLISH, GERMAN, FRENCH].flatMap((list) => list.trim().split
 }
 
 /** German for casual, which reads as a French insult once its doubled letter is one. */
-abusiveWords.addPhrase((phrase) => phrase.addWhitelistedTerm('salopp'));
+abusiveWords.addPhrase((phrase) => phrase.addWhitelistedTerm('saloppe').addWhitelistedTerm('saloppes'));
