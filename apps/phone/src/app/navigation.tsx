@@ -10,6 +10,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
+import { chatScreens } from '../features/chat/screens';
 import { communityScreens } from '../features/community/screens';
 import { compareScreens } from '../features/compare/screens';
 import { foilScreens } from '../features/foils/screens';
@@ -41,6 +42,7 @@ const RootStack = createNativeStackNavigator({
     ...watchScreens,
     ...profileScreens,
     ...communityScreens,
+    ...chatScreens,
     ...moderationScreens,
   },
 });
