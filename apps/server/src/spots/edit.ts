@@ -1,6 +1,7 @@
 import { type NewSpot, TWIN_RADIUS_M } from '@pumpfoil/core/api/spots';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { withRiderLock } from '../auth/riders.ts';
+import { chatRooms, messages } from '../chat/tables.ts';
 import type { Db, Tx } from '../db/database.ts';
 import { HttpError } from '../http/errors.ts';
 import { requireCivil } from '../moderation/filter.ts';
@@ -38,7 +39,7 @@ export function addSpot(db: Db, riderId: string, wanted: NewSpot): Promise<SpotR
   });
 }
 
-/** Until the transaction ends, no session or message can come to the spot. */
+/** Until the transaction ends, no session can come to the spot. */
 async function lockOwnSpot(tx: Tx, riderId: string, id: string): Promise<SpotRow> {
   await tx.select({ id: spots.id }).from(spots).where(eq(spots.id, id)).for('update');
   const spot = await requireSpot(tx, riderId, id);
@@ -54,9 +55,12 @@ export function renameSpot(db: Db, riderId: string, id: string, name: string): P
   });
 }
 
-async function isUsedByOthers(tx: Tx, id: string): Promise<boolean> {
-  const found = await tx.select({ id: sessions.id }).from(sessions).where(eq(sessions.spotId, id)).limit(1);
-  return found.length > 0;
+async function isUsedByOthers(tx: Tx, creatorId: string, id: string): Promise<boolean> {
+  // Waits for a message that is being written, and holds back the next.
+  await tx.select().from(chatRooms).where(eq(chatRooms.spotId, id)).for('update');
+  const ridden = and(eq(sessions.spotId, id), ne(sessions.userId, creatorId));
+  const written = and(eq(messages.spotId, id), ne(messages.userId, creatorId), eq(messages.removed, false));
+  return (await tx.$count(sessions, ridden)) > 0 || (await tx.$count(messages, written)) > 0;
 }
 
 /** The creator's sessions lose the spot. If other riders have used it, it stays for them, off the map. */
@@ -68,7 +72,7 @@ export function removeSpot(db: Db, riderId: string, id: string): Promise<void> {
       .set({ spotId: null })
       .where(and(eq(sessions.userId, riderId), eq(sessions.spotId, id)));
     await refreshBests(tx, riderId, id);
-    if (await isUsedByOthers(tx, id)) await tx.update(spots).set({ retired: true }).where(eq(spots.id, id));
+    if (await isUsedByOthers(tx, riderId, id)) await tx.update(spots).set({ retired: true }).where(eq(spots.id, id));
     else await tx.delete(spots).where(eq(spots.id, id));
   });
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { listMessages, postMessage } from '@pumpfoil/core/api/chat';
 import { getSession, listSessions, patchSession } from '@pumpfoil/core/api/sessions';
 import { listSpotSessions } from '@pumpfoil/core/api/sharing';
 import { createSpot, deleteSpot, getSpot, listSpots, mapSpots, patchSpot } from '@pumpfoil/core/api/spots';
@@ -171,4 +172,16 @@ test("a deleted spot leaves the map and its creator's sessions, and stays for th
   assert.deepEqual(await search(other, { ...origin, withinM: 1000 }), []);
   assert.deepEqual((await other.call(mapSpots, { query: { west: 39, south: 39, east: 41, north: 41 } })).items, []);
   assert.equal((await rideAt(other, origin)).spotId, null);
+});
+
+test("another rider's message keeps a deleted spot's chat, and the creator's own does not", async () => {
+  const [creator, other] = [await server.signIn(), await server.signIn()];
+  async function deleteAfterMessageFrom(author) {
+    const params = { id: (await add(creator, 'Talked about', { lat: 50, lon: 50 })).id };
+    await author.call(postMessage, { params, body: { text: 'Flat water today' } });
+    await creator.call(deleteSpot, { params });
+    return other.call(listMessages, { params });
+  }
+  await assert.rejects(deleteAfterMessageFrom(creator), NOT_FOUND);
+  assert.equal((await deleteAfterMessageFrom(other)).items[0].text, 'Flat water today');
 });
