@@ -10,6 +10,7 @@ import { Section } from '../../../ui/section';
 import { EmptyState, ErrorState, LoadingState } from '../../../ui/states';
 import { space } from '../../../ui/theme';
 import { useAccount } from '../../auth/account';
+import { ChatButton } from '../../chat/chat-button';
 import { ModerationButton } from '../../moderation/moderation-button';
 import { isGone } from '../../sessions/session-cache';
 import { Leaderboard, useBoardChoice } from '../../sharing/leaderboard';
@@ -68,7 +69,7 @@ function SpotDetail({ spot }: { spot: Spot }) {
   }
 
   return (
-    <Screen scroll={false}>
+    <Screen scroll={false} footer={<ChatButton spotId={spot.id} />}>
       <List
         data={items}
         keyExtractor={(session) => session.id}
