@@ -1,9 +1,11 @@
 import type { PublicRider } from '@pumpfoil/core/api/sharing';
-import { desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { users } from '../auth/tables.ts';
-import { type Db, notify } from '../db/database.ts';
+import { type Db, notify, type Tx } from '../db/database.ts';
 import { notFound } from '../http/errors.ts';
 import { publicRiderColumns } from '../sharing/read.ts';
+import { isOnMap } from '../spots/access.ts';
+import { spots } from '../spots/tables.ts';
 
 /** Carries the id of a rider who was just banned, so that every process closes their sockets. */
 export const BAN_CHANNEL = 'rider_banned';
@@ -39,4 +41,9 @@ export async function readBans(db: Db) {
     .where(isNotNull(users.bannedAt))
     .orderBy(desc(users.bannedAt));
   return rows.flatMap(({ bannedAt, ...rider }) => (bannedAt ? { ...rider, bannedAt: bannedAt.toISOString() } : []));
+}
+
+/** Before an account is deleted: the spots that its ban hides would otherwise return to the map, without a creator. */
+export async function dropHiddenSpots(tx: Tx, riderId: string): Promise<void> {
+  await tx.delete(spots).where(and(eq(spots.creatorId, riderId), eq(spots.retired, false), sql`not ${isOnMap}`));
 }

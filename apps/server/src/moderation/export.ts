@@ -4,10 +4,8 @@ import type { Db } from '../db/database.ts';
 import { blocks, reports } from './tables.ts';
 
 /** What the rider did. Who blocked or reported them, and the copies of others' words, are not theirs to have. */
-export async function exportModeration(db: Db, { id, rulesAcceptedAt, bannedAt }: Rider) {
+export async function exportModeration(db: Db, { id }: Rider) {
   return {
-    rulesAcceptedAt,
-    bannedAt,
     blocks: await db
       .select({ riderId: blocks.blockedId, createdAt: blocks.createdAt })
       .from(blocks)

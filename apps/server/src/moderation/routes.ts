@@ -25,7 +25,7 @@ import { takeDown } from './take-down.ts';
 /** Enough for a flood of spam in one room, and too few to bury the staff. */
 const REPORTS_PER_HOUR = 30;
 
-export function moderationRoutes(route: Route, { db }: Services<'db'>): void {
+export function moderationRoutes(route: Route, { db, log }: Services<'db' | 'log'>): void {
   const reportLimit = createRateLimit(db, { name: 'report', max: REPORTS_PER_HOUR, windowMs: 3_600_000 });
 
   route(getRules, async ({ rider }) => ({ acceptedAt: rider.rulesAcceptedAt?.toISOString() ?? null }));
@@ -43,6 +43,8 @@ export function moderationRoutes(route: Route, { db }: Services<'db'>): void {
   route(reportContent, async ({ rider, body: { reason, ...content } }) => {
     await reportLimit.spend(rider.id);
     await addReport(db, rider.id, content, reason);
+    // Staff have a day to answer, so an operator may want an alert on this line.
+    log.warn({ kind: content.kind, reason }, 'content reported');
   });
 
   route(listReports, ({ query }) => readReports(db, query));
