@@ -47,7 +47,11 @@ export function Sheet({ visible, title, onClose, children, footer }: Props) {
             </Text>
             <IconButton icon={X} label={common('close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={isWeb ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
