@@ -1,11 +1,10 @@
 import type { ChatMessage, MessagePage, MessageQuery } from '@pumpfoil/core/api/chat';
 import { and, desc, eq, gt, lt, type SQL } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 import { users } from '../auth/tables.ts';
 import type { Db } from '../db/database.ts';
 import { invalidRequest } from '../http/errors.ts';
-import { readBlockedWith, visibleTo } from '../moderation/visibility.ts';
+import { notBanned, ridersBlockedWith, visibleTo } from '../moderation/visibility.ts';
 import { publicRiderColumns } from '../sharing/read.ts';
 import { chatRooms, messages } from './tables.ts';
 
@@ -75,11 +74,12 @@ export async function readRevision(db: Db, spotId: string): Promise<number> {
 
 /** A room's changes for all its listeners at once, each with the riders who must not get it. */
 export async function readChanges(db: Db, spotId: string, after: number, limit: number) {
-  const rows = await selectMessages(db, eq(messages.spotId, spotId), gt(messages.revision, after))
+  const rows = await db
+    .select({ ...messageColumns, hiddenFrom: ridersBlockedWith(messages.userId) })
+    .from(messages)
+    .leftJoin(users, byAuthor)
+    .where(and(eq(messages.spotId, spotId), gt(messages.revision, after), notBanned(messages.userId)))
     .orderBy(messages.revision)
     .limit(limit);
-  const blockedWith = memoize(async (authorId: string | null) =>
-    authorId ? readBlockedWith(db, authorId) : new Set<string>(),
-  );
-  return Promise.all(rows.map(async (row) => ({ message: toMessage(row), hiddenFrom: await blockedWith(row.userId) })));
+  return rows.map(({ hiddenFrom, ...row }) => ({ message: toMessage(row), hiddenFrom: new Set(hiddenFrom) }));
 }

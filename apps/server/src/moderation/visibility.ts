@@ -1,7 +1,6 @@
 import { eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { type PgColumn, QueryBuilder, unionAll } from 'drizzle-orm/pg-core';
 import { users } from '../auth/tables.ts';
-import type { Db } from '../db/database.ts';
 import { blocks } from './tables.ts';
 
 const query = new QueryBuilder({ casing: 'snake_case' });
@@ -9,7 +8,7 @@ const query = new QueryBuilder({ casing: 'snake_case' });
 const bannedRiders = query.select({ id: users.id }).from(users).where(isNotNull(users.bannedAt));
 
 /** A block works both ways: a shared track tells where and when someone rides. */
-const blockedWith = (riderId: string) =>
+const blockedWith = (riderId: string | PgColumn) =>
   unionAll(
     query.select({ id: blocks.blockedId }).from(blocks).where(eq(blocks.userId, riderId)),
     query.select({ id: blocks.userId }).from(blocks).where(eq(blocks.blockedId, riderId)),
@@ -22,8 +21,5 @@ export const notBanned = (author: PgColumn): SQL => sql`(${author} is null or ${
 export const visibleTo = (viewerId: string, author: PgColumn): SQL =>
   sql`(${notBanned(author)} and (${author} is null or ${author} not in ${blockedWith(viewerId)}))`;
 
-/** The riders who must not be sent what this one posts. */
-export async function readBlockedWith(db: Db, riderId: string): Promise<Set<string>> {
-  const rows = await db.select().from(blockedWith(riderId).as('blocked'));
-  return new Set(rows.map(({ id }) => id));
-}
+/** A column of the riders who must not be sent what this author posts. */
+export const ridersBlockedWith = (author: PgColumn) => sql<string[]>`array(${blockedWith(author)})`;

@@ -1,3 +1,4 @@
+import { v4 } from 'uuid';
 import { z } from 'zod';
 import { endpoint, idParams, idSchema, pageOf, pageQuery } from './endpoint.ts';
 import { publicRiderSchema } from './sharing.ts';
@@ -51,6 +52,9 @@ export const messageTextSchema = typedText()
 
 const newMessageSchema = z.object({ id: idSchema.optional(), text: messageTextSchema });
 export type NewMessage = z.infer<typeof newMessageSchema>;
+
+/** From 16 random bytes, which a browser gives even on plain HTTP, unlike `randomUUID`. */
+export const messageIdOf = (random: Uint8Array): string => v4({ random });
 
 export const postMessage = endpoint({
   method: 'POST',

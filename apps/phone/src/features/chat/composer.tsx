@@ -71,10 +71,14 @@ export function Composer({ canType, canSend, onSend }: Props) {
           {...(Platform.OS === 'web' && { onKeyPress: sendOnEnter, rows: 1, disabled: !canType })}
           style={[styles.input, GROWS_IN_BROWSERS, !canType && styles.disabled]}
         />
-        <Touchable aria-label={t('send')} disabled={!ready} onPress={send} style={styles.send}>
-          <View style={[styles.sendFace, !ready && styles.disabled]}>
-            <Icon icon={SendHorizontal} color="onAccent" size={22} />
-          </View>
+        <Touchable
+          aria-label={t('send')}
+          disabled={!ready}
+          onPress={send}
+          style={[styles.send, !ready && styles.disabled]}
+          pressedStyle={styles.pressed}
+        >
+          <Icon icon={SendHorizontal} color="onAccent" size={22} />
         </Touchable>
       </View>
       {length >= COUNT_FROM && (
@@ -103,8 +107,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.panel,
   },
-  send: { borderRadius: RADIUS },
-  sendFace: {
+  send: {
     width: HEIGHT,
     height: HEIGHT,
     alignItems: 'center',
@@ -112,5 +115,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.accent,
   },
+  pressed: { opacity: 0.8 },
   disabled: { opacity: 0.4 },
 }));

@@ -1,5 +1,5 @@
-import { deleteMessage, listMessages } from '@pumpfoil/core/api/chat';
-import { randomUUID } from 'expo-crypto';
+import { deleteMessage, listMessages, messageIdOf } from '@pumpfoil/core/api/chat';
+import { getRandomBytes } from 'expo-crypto';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useOnline } from '../../platform/connectivity';
 import { useAccount } from '../auth/account';
@@ -17,7 +17,7 @@ export function useRoom(id: string) {
         transport: createSocketTransport(api, id, clock),
         read: (query) => api.call(listMessages, { params: { id }, query }),
         remove: (messageId) => api.call(deleteMessage, { params: { id, messageId } }),
-        newId: randomUUID,
+        newId: () => messageIdOf(getRandomBytes(16)),
         clock,
       }),
   );
