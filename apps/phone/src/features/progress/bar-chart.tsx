@@ -18,7 +18,7 @@ interface Props {
 }
 
 const HEIGHT = 168;
-const AXIS_WIDTH = 32;
+const AXIS_WIDTH = 38;
 const LABEL_HEIGHT = 20;
 const TICK_NAME_WIDTH = 56;
 const AXIS_TEXT = { variant: 'caption', color: 'muted', maxFontSizeMultiplier: 1.15 } as const;

@@ -6,11 +6,12 @@ type Days = Pick<PeriodTotals, 'firstDay' | 'lastDay'>;
 /** A day without a time parses as midnight in UTC, so it is written there too. */
 const write = (day: string, options: Intl.DateTimeFormatOptions) => formatDate(new Date(day), options, 'UTC');
 
-const DAY = { day: 'numeric', month: 'short' } as const;
+/** A narrow screen may break the line between two days, but not within one. */
+const dayName = (day: string) => write(day, { day: 'numeric', month: 'short' }).replaceAll(' ', '\u00A0');
 
 /** One week, month or year. */
 export function periodName(period: Period, days: Days): string {
-  if (period === 'week') return `${write(days.firstDay, DAY)} – ${write(days.lastDay, DAY)}`;
+  if (period === 'week') return `${dayName(days.firstDay)} – ${dayName(days.lastDay)}`;
   return write(days.firstDay, { year: 'numeric', month: period === 'month' ? 'long' : undefined });
 }
 

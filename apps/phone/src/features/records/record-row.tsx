@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Numeral } from '../../ui/figure';
 import { Pennant } from '../../ui/pennant';
 import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useFormat } from '../auth/account';
 import { recordLabel, recordQuantity } from './metrics.ts';
@@ -15,7 +16,6 @@ export function RecordRow({ record, isNew }: { record: PersonalRecord; isNew: bo
   return (
     <Row
       title={recordLabel(record.metric)}
-      subtitle={[format.date(record.startedAt, record.timeZone), record.spotName].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('SessionDetail', { id: record.sessionId })}
       trailing={
         <View style={styles.value}>
@@ -23,7 +23,11 @@ export function RecordRow({ record, isNew }: { record: PersonalRecord; isNew: bo
           <Numeral quantity={recordQuantity(format, record)} color={isNew ? 'accent' : 'ink'} />
         </View>
       }
-    />
+    >
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {[format.date(record.startedAt, record.timeZone), record.spotName].filter(Boolean).join(' · ')}
+      </Text>
+    </Row>
   );
 }
 
