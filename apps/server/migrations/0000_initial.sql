@@ -235,7 +235,7 @@ CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> stateme
 CREATE INDEX "reports_order" ON "reports" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "session_figures_user" ON "session_figures" USING btree ("user_id","simulated","started_at");--> statement-breakpoint
+CREATE INDEX "session_figures_progress" ON "session_figures" USING btree ("user_id","simulated","started_at","session_id","foil_dist_m","foil_time_s","longest_run_m","dist_per_pump_m","pump_count","start_attempts","start_successes");--> statement-breakpoint
 CREATE INDEX "session_figures_record_longestRunDist" ON "session_figures" USING btree ("user_id","simulated","longest_run_m" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_figures_record_longestRunTime" ON "session_figures" USING btree ("user_id","simulated","longest_run_s" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_figures_record_runPumpCount" ON "session_figures" USING btree ("user_id","simulated","most_run_pumps" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
@@ -248,6 +248,7 @@ CREATE INDEX "session_figures_record_pumpCount" ON "session_figures" USING btree
 CREATE INDEX "session_figures_record_power" ON "session_figures" USING btree ("user_id","simulated","power_w" DESC NULLS LAST,"started_at","session_id");--> statement-breakpoint
 CREATE INDEX "sessions_history" ON "sessions" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_on_foil" ON "sessions" USING btree ("foil_id","started_at");--> statement-breakpoint
+CREATE INDEX "sessions_filter" ON "sessions" USING btree ("user_id","started_at","foil_id","spot_id","id");--> statement-breakpoint
 CREATE INDEX "sessions_at_spot" ON "sessions" USING btree ("spot_id","shared","started_at","id");--> statement-breakpoint
 CREATE INDEX "spot_bests_ranking" ON "spot_bests" USING btree ("spot_id","metric","year","value");--> statement-breakpoint
 CREATE INDEX "spot_bests_session" ON "spot_bests" USING btree ("session_id");--> statement-breakpoint
