@@ -33,6 +33,7 @@ export const sessions = pgTable(
   (table) => [
     index('sessions_history').on(table.userId, table.startedAt, table.id),
     index('sessions_on_foil').on(table.foilId, table.startedAt),
+    index('sessions_filter').on(table.userId, table.startedAt, table.foilId, table.spotId, table.id),
     index('sessions_at_spot').on(table.spotId, table.shared, table.startedAt, table.id),
   ],
 );
@@ -89,7 +90,20 @@ export const sessionFigures = pgTable(
     gpsCoverage: doublePrecision().notNull(),
   },
   (table) => [
-    index('session_figures_user').on(table.userId, table.simulated, table.startedAt),
+    // Holds all that progress adds up, since a rider's rows lie scattered among everybody else's.
+    index('session_figures_progress').on(
+      table.userId,
+      table.simulated,
+      table.startedAt,
+      table.sessionId,
+      table.foilDistM,
+      table.foilTimeS,
+      table.longestRunM,
+      table.distPerPumpM,
+      table.pumpCount,
+      table.startAttempts,
+      table.startSuccesses,
+    ),
     ...Object.entries(RECORD_FIGURES).map(([metric, figure]) =>
       index(`session_figures_record_${metric}`).on(
         table.userId,
