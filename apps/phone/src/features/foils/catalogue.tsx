@@ -1,6 +1,4 @@
 import { type CatalogueEntry, MAX_FOIL_NAME_LENGTH } from '@pumpfoil/core/api/foils';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/section';
@@ -10,12 +8,18 @@ import { TextField } from '../../ui/text-field';
 import { GUTTER, space } from '../../ui/theme';
 import { ModerationButton } from '../moderation/moderation-button';
 import { FoilRow } from './foil-row';
-import { textsOfEntry } from './form/foil-texts.ts';
+import { type FoilTexts, textsOfEntry } from './form/foil-texts.ts';
 import { useCatalogue, useFoils } from './queries.ts';
 import { t } from './strings.ts';
 
-export function Catalogue() {
-  const [text, setText] = useState('');
+interface Props {
+  text: string;
+  onChangeText(text: string): void;
+  /** Asks for the form of a new foil, filled in as far as is known. */
+  onAdd(texts: FoilTexts): void;
+}
+
+export function Catalogue({ text, onChangeText, onAdd }: Props) {
   return (
     <Section title={t('catalogue')}>
       <View style={styles.parts}>
@@ -23,12 +27,12 @@ export function Catalogue() {
           label={t('search')}
           placeholder={t('searchExample')}
           value={text}
-          onChangeText={setText}
+          onChangeText={onChangeText}
           maxLength={MAX_FOIL_NAME_LENGTH}
           inputMode="search"
           autoCorrect={false}
         />
-        <Results text={text} />
+        <Results text={text} onAdd={onAdd} />
         <Text variant="caption" color="muted">
           {t('credit')}
         </Text>
@@ -37,21 +41,20 @@ export function Catalogue() {
   );
 }
 
-function Results({ text }: { text: string }) {
-  const navigation = useNavigation();
+function Results({ text, onAdd }: Omit<Props, 'onChangeText'>) {
   const { data, error, refetch } = useCatalogue(text);
   if (!data) return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />;
   if (data.entries.length === 0) {
     return (
       <EmptyState title={t('noMatch', { words: data.q })} text={t('noMatchText')}>
-        <Button label={t('addByHand')} onPress={() => navigation.navigate('AddFoil', { name: data.q })} />
+        <Button label={t('addByHand')} onPress={() => onAdd({ name: data.q })} />
       </EmptyState>
     );
   }
   return (
     <View>
       {data.entries.map((entry) => (
-        <EntryRow key={entry.id} entry={entry} onPress={() => navigation.navigate('AddFoil', textsOfEntry(entry))} />
+        <EntryRow key={entry.id} entry={entry} onPress={() => onAdd(textsOfEntry(entry))} />
       ))}
     </View>
   );
@@ -63,7 +66,7 @@ function EntryRow({ entry, onPress }: { entry: CatalogueEntry; onPress(): void }
   return (
     <View style={styles.shared}>
       <View style={styles.sharedRow}>
-        <FoilRow foil={entry} onPress={onPress}>
+        <FoilRow foil={entry} trailing={false} onPress={onPress}>
           <Text variant="caption" color="muted">
             {t(isOwn ? 'sharedByYou' : 'sharedByRider')}
           </Text>

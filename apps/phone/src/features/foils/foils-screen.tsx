@@ -2,6 +2,7 @@ import type { Foil } from '@pumpfoil/core/api/foils';
 import { mostEfficientSpeedMs, powerModel } from '@pumpfoil/core/foils/power';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { Button } from '../../ui/button';
 import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
@@ -10,28 +11,36 @@ import { Text } from '../../ui/text';
 import { useFormat, useRider } from '../auth/account';
 import { Catalogue } from './catalogue';
 import { FoilRow } from './foil-row';
+import type { FoilTexts } from './form/foil-texts.ts';
 import { useFoils } from './queries.ts';
 import { t } from './strings.ts';
 
 export function FoilsScreen() {
   const navigation = useNavigation();
   const query = useFoils();
+  const [search, setSearch] = useState('');
+
+  function add(texts?: FoilTexts) {
+    navigation.navigate('AddFoil', texts);
+    setSearch('');
+  }
+
   return (
-    <Screen
-      onRefresh={query.refetch}
-      footer={<Button variant="primary" icon={Plus} label={t('add')} onPress={() => navigation.navigate('AddFoil')} />}
-    >
-      <Loaded query={query}>
-        {(foils) => (
-          <Section title={t('mine')}>
-            {foils.length === 0 && <Text color="muted">{t('noFoils')}</Text>}
-            {foils.map((foil) => (
-              <OwnFoilRow key={foil.id} foil={foil} onPress={() => navigation.navigate('Foil', { id: foil.id })} />
-            ))}
-          </Section>
-        )}
-      </Loaded>
-      <Catalogue />
+    <Screen onRefresh={query.refetch} footer={<Button variant="primary" icon={Plus} label={t('add')} onPress={add} />}>
+      {/* A search takes the whole screen, so that its results are above the keyboard. */}
+      {search === '' && (
+        <Loaded query={query}>
+          {(foils) => (
+            <Section title={t('mine')}>
+              {foils.length === 0 && <Text color="muted">{t('noFoils')}</Text>}
+              {foils.map((foil) => (
+                <OwnFoilRow key={foil.id} foil={foil} onPress={() => navigation.navigate('Foil', { id: foil.id })} />
+              ))}
+            </Section>
+          )}
+        </Loaded>
+      )}
+      <Catalogue text={search} onChangeText={setSearch} onAdd={add} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
-import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { space } from '../../ui/theme';
 import { useRider } from '../auth/account';
 import type { OpenedSession } from '../sessions/listed-session.ts';
 import { usePatchSession } from '../sessions/mutations';
+import { FoilIcon } from './foil-icon';
 import { FoilRow } from './foil-row';
 import { WeightPrompt } from './power/weight-prompt';
 import { useFoils } from './queries.ts';
@@ -47,7 +47,7 @@ export function SessionFoil({ session }: { session: OpenedSession }) {
       )}
       {foilId && (
         <>
-          <Row icon={Plane} title={t('foil')} value={foils?.find(({ id }) => id === foilId)?.name} onPress={pick} />
+          <Row icon={FoilIcon} title={t('foil')} value={foils?.find(({ id }) => id === foilId)?.name} onPress={pick} />
           <Row icon={ChartSpline} title={t('openFoil')} onPress={() => navigation.navigate('Foil', { id: foilId })} />
         </>
       )}

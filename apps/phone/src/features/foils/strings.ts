@@ -35,7 +35,7 @@ export const t = defineStrings('foils', {
     mine: 'Meine Foils',
     noFoils:
       'Trag dein Foil ein, dann können deine Sessions deine Leistung zeigen. Die meisten Flügel stehen im Katalog.',
-    efficientAt: 'Am effizientesten bei {{speed}}',
+    efficientAt: 'Optimal bei {{speed}}',
     add: 'Foil hinzufügen',
     edit: 'Foil bearbeiten',
     delete: 'Foil löschen',
@@ -63,7 +63,7 @@ export const t = defineStrings('foils', {
     foil: 'Foil',
     mine: 'Mes foils',
     noFoils: 'Ajoute ton foil pour voir ta puissance dans tes sessions. La plupart des ailes sont dans le catalogue.',
-    efficientAt: 'Rendement optimal à {{speed}}',
+    efficientAt: 'Optimal à {{speed}}',
     add: 'Ajouter un foil',
     edit: 'Modifier le foil',
     delete: 'Supprimer le foil',

@@ -39,7 +39,7 @@ export function FoilForm({ foil, start, afterSave }: Props) {
   const online = useOnline();
   const { foilLimits, community_enabled: communityEnabled } = useConfig();
   const [done, setDone] = useState(false);
-  const { form, pick, pickedName, measures } = useFoilForm({
+  const { form, pick, picked, measures } = useFoilForm({
     foil,
     start,
     async onSaved(saved) {
@@ -55,8 +55,8 @@ export function FoilForm({ foil, start, afterSave }: Props) {
   }, [done, navigation]);
 
   const { name, wingAreaCm2, shared } = form.values;
-  // Once the rider enters an area, they are not looking for a wing.
-  const suggesting = name.trim() !== '' && name !== pickedName && wingAreaCm2 === '';
+  // A rider who has entered an area of their own is not looking for a wing.
+  const suggesting = !foil && name.trim() !== '' && name !== picked.name && wingAreaCm2 === (picked.wingAreaCm2 ?? '');
 
   return (
     <Screen

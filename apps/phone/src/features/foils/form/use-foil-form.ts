@@ -60,5 +60,5 @@ export function useFoilForm({ foil, start, onSaved }: Options) {
     form.setErrors({});
   }
 
-  return { form, pick, pickedName: picked.name, measures: measures.safeParse(form.values).data };
+  return { form, pick, picked, measures: measures.safeParse(form.values).data };
 }
