@@ -13,6 +13,7 @@ import { HttpError } from '../http/errors.ts';
 import type { Download } from '../http/route.ts';
 import { exportModeration } from '../moderation/export.ts';
 import { removals } from '../moderation/tables.ts';
+import { readRecords } from '../records/read.ts';
 import type { Services } from '../services.ts';
 import { readOwnRecording } from '../sessions/downloads.ts';
 import { readOwnSession } from '../sessions/read.ts';
@@ -45,6 +46,7 @@ export async function exportAccount(services: ExportServices, rider: Rider): Pro
     blocks: jsonValue(blocks),
     reports: jsonValue(reports),
     removedByStaff: ownRows(removals.userId, removals.contentId),
+    records: jsonValue(await readRecords(services.db, rider.id)),
     deletedSessions: ownRows(deletedSessions.userId, deletedSessions.sessionId),
     sessions: jsonArray(sessionsOf(services, rider.id), ({ session, recordingGzip }) =>
       jsonObject({
