@@ -8,6 +8,7 @@ const locate = (paths: { source: string; bundled: string }) =>
 export const WEB_DIR = locate({ source: '../../phone/dist/web', bundled: '../web' });
 export const MIGRATIONS_DIR = locate({ source: '../migrations', bundled: '../migrations' });
 export const RECORDING_WORKER = locate({ source: 'sessions/recording-worker.ts', bundled: 'recording-worker.js' });
+export const DATABASE_WORKER = locate({ source: 'db/embedded/database-worker.ts', bundled: 'database-worker.js' });
 
 function userDataDir(): string {
   if (process.platform === 'darwin') return join(homedir(), 'Library', 'Application Support');

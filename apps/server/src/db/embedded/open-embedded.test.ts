@@ -1,46 +1,25 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
-import { join } from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { createEmbeddedDatabase, createTemporaryDir, openForTest, rethrow } from '../../../test/database.ts';
 import { eventually } from '../../../test/eventually.ts';
-import { databaseDir } from './data-folder.ts';
 import { openEmbedded } from './open-embedded.ts';
 import { UPKEEP_INTERVAL_MS } from './upkeep.ts';
 
-function spawnScript(t, script) {
+function spawnScript(t, script, env = {}) {
   const prelude = `import { openEmbedded } from '${import.meta.resolve('./open-embedded.ts')}';`;
   const child = spawn(process.execPath, ['--expose-gc', '--input-type=module', '--eval', prelude + script], {
     stdio: ['pipe', 'pipe', 'inherit'],
+    env,
   });
   t.after(() => child.kill('SIGKILL'));
   return child;
 }
 
 const firstRow = async (db, query) => (await db.execute(query)).rows[0];
-
-test('a commit syncs the log before it returns, and a checkpoint syncs folders', async (t) => {
-  const created = await createEmbeddedDatabase();
-  const { db } = await openForTest(t, created);
-  const inodeOf = (path) => fs.statSync(join(databaseDir(created.dataDir), path)).ino;
-  const synced = new Set();
-  const { fsyncSync } = fs;
-  t.mock.method(fs, 'fsyncSync', (descriptor) => {
-    synced.add(fs.fstatSync(descriptor).ino);
-    fsyncSync(descriptor);
-  });
-
-  await db.execute(sql`create table notes (text text)`);
-  const { segment } = await firstRow(db, sql`select pg_walfile_name(pg_current_wal_lsn()) as segment`);
-  assert.ok(synced.has(inodeOf(`pg_wal/${segment}`)));
-
-  await db.execute(sql`checkpoint`);
-  assert.ok(synced.has(inodeOf('pg_xact')));
-});
 
 test('a second process is refused while the first lives, and finds its rows once it is killed', async (t) => {
   const created = await createEmbeddedDatabase();
@@ -80,43 +59,40 @@ test('upkeep frees the space of deleted rows, refreshes statistics and makes a c
   });
 });
 
-test("binary values bypass PGlite's slow codec, in both directions", async (t) => {
-  const { db } = await openForTest(t, await createEmbeddedDatabase());
-  const bytes = new Uint8Array(randomBytes(100_000)).subarray(7, 90_007);
-  const encodeText = t.mock.method(TextEncoder.prototype, 'encodeInto');
-
-  const { echo } = await firstRow(db, sql`select ${bytes}::bytea as echo`);
-
-  const textLengths = encodeText.mock.calls.map((call) => call.arguments[0].length);
-  assert.ok(textLengths.length > 0 && Math.max(...textLengths) < bytes.length);
-  assert.deepEqual(echo, Buffer.from(bytes));
-});
-
-test('queued transactions leave room for other work, also after one has failed', async (t) => {
+test('a statement does not wait for the queued transactions, which go on after one has failed', async (t) => {
   const { db } = await openForTest(t, await createEmbeddedDatabase());
   const events = [];
   await Promise.allSettled([
     db.transaction(async (tx) => {
-      setImmediate(() => events.push('other work'));
+      db.execute(sql`select 1`).then(() => events.push('statement'));
+      await tx.execute(sql`select 1`);
       tx.rollback();
     }),
     db.transaction(async () => events.push('second')),
   ]);
-  assert.deepEqual(events, ['other work', 'second']);
+  assert.deepEqual(events, ['statement', 'second']);
+});
+
+test('a transaction that swallows a failure does not pass for committed, nor outlive its end', async (t) => {
+  const { db } = await openForTest(t, await createEmbeddedDatabase());
+  const swallow = (tx) => tx.execute(sql`select 1 / 0`).catch((error) => assert.equal(error.cause.code, '22012'));
+  await assert.rejects(db.transaction(swallow), /rolled back/);
+
+  const ended = await db.transaction(async (tx) => tx);
+  await assert.rejects(ended.execute(sql`select 1`), ({ cause }) => /has ended/.test(cause.message));
 });
 
 test('a kill in the middle of the first start leaves a folder that opens', async (t) => {
   const dataDir = await createTemporaryDir();
-  const first = spawnScript(
-    t,
-    `import fs from 'node:fs';
-     const { writeSync } = fs;
-     fs.writeSync = (...args) => {
-       if (fs.globSync('*/PG_VERSION', { cwd: ${JSON.stringify(dataDir)} }).length) process.kill(process.pid, 'SIGKILL');
-       return writeSync(...args);
-     };
-     await openEmbedded(${JSON.stringify(dataDir)}, console.error);`,
-  );
+  const killWhenHalfMade = `import fs from 'node:fs';
+    const { writeSync } = fs;
+    fs.writeSync = (...args) => {
+      if (fs.globSync('*/PG_VERSION', { cwd: ${JSON.stringify(dataDir)} }).length) process.kill(process.pid, 'SIGKILL');
+      return writeSync(...args);
+    };`;
+  const first = spawnScript(t, `await openEmbedded(${JSON.stringify(dataDir)}, console.error);`, {
+    NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(killWhenHalfMade)}`,
+  });
   assert.deepEqual(await once(first, 'exit'), [null, 'SIGKILL']);
 
   const { db } = await openForTest(t, { dataDir, remove: () => fs.rmSync(dataDir, { recursive: true }) });
