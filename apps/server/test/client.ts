@@ -9,15 +9,17 @@ import { eventually } from './eventually.ts';
 
 export function fileForm(bytes: Uint8Array, field = 'file') {
   const form = new FormData();
-  form.set(field, new Blob([bytes]), 'session.pfs');
+  form.set(field, new Blob([new Uint8Array(bytes)]), 'session.pfs');
   return form;
 }
+
+export type Client = ReturnType<typeof createClient>;
 
 /** A refusal rejects with `{status, code, message}`, ready for `assert.rejects`. */
 export function createClient(url: string, bearer?: string) {
   const call = <E extends Endpoint>(endpoint: E, input?: Input<E>) => callEndpoint({ url, bearer }, endpoint, input);
 
-  const authorization = bearer ? { authorization: `Bearer ${bearer}` } : {};
+  const authorization: Record<string, string> = bearer ? { authorization: `Bearer ${bearer}` } : {};
   const request = (path: string, init: RequestInit = {}) =>
     fetch(url + path, { ...init, headers: { ...authorization, ...init.headers } });
 

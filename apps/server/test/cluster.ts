@@ -9,20 +9,28 @@ import { createSignInLink } from '@pumpfoil/core/api/staff';
 import { readSecret } from '../src/secrets.ts';
 import { readSettings } from '../src/settings.ts';
 import { createClient } from './client.ts';
+import type { TestDatabase } from './database.ts';
 import { testEnvironment } from './server.ts';
 
 const MAIN = join(import.meta.dirname, '../src/cli/main.ts');
+
+/** A test, or a benchmark. */
+interface Owner {
+  after(cleanUp: () => Promise<void>): void;
+  error?: unknown;
+  diagnostic?(text: string): void;
+}
 
 /**
  * Real `pumpfoil serve` processes on one database from ./database.ts; `env` holds further settings. When the test `t`
  * ends they are killed and the database is removed.
  */
-export function createCluster(t, database, env = {}) {
+export function createCluster(t: Owner, database: TestDatabase, env: Record<string, string> = {}) {
   const environment = { ...testEnvironment(database), PUMPFOIL_LOG_LEVEL: 'info', ...env };
-  const processes = [];
+  const processes: ReturnType<typeof launchServer>[] = [];
   t.after(async () => {
     await Promise.all(processes.map((server) => server.end('SIGKILL')));
-    if (t.error) for (const { log } of processes) t.diagnostic(log.slice(-10).join('\n'));
+    if (t.error) for (const { log } of processes) t.diagnostic?.(log.slice(-10).join('\n'));
     await database.remove();
   });
 
@@ -32,8 +40,12 @@ export function createCluster(t, database, env = {}) {
     return server;
   }
 
+  const staffAt = ({ url }: { url: string }) =>
+    createClient(url, readSecret(readSettings({}, environment), 'staffSecret'));
+
   return {
     environment,
+    staffAt,
     /** A process that may still be starting. */
     launch,
     /** A process that is ready. Unless it is a worker, it has a `url`. */
@@ -42,34 +54,35 @@ export function createCluster(t, database, env = {}) {
       return { ...server, url: await server.ready() };
     },
     /** Runs another `pumpfoil` command with the cluster's settings. */
-    run: (...args) => promisify(execFile)(process.execPath, [MAIN, ...args], { env: environment }),
+    run: (...args: string[]) => promisify(execFile)(process.execPath, [MAIN, ...args], { env: environment }),
     /** Signs a new rider in through one process. `at(server)` is that rider's client for any of them. */
-    async signIn({ url }) {
-      const staff = createClient(url, readSecret(readSettings({}, environment), 'staffSecret'));
-      const { code } = await staff.call(createSignInLink, { body: { handle: randomUUID() } });
+    async signIn({ url }: { url: string }) {
+      const handle = randomUUID();
+      const { code } = await staffAt({ url }).call(createSignInLink, { body: { handle } });
       const { token, user } = await createClient(url).call(signInWithLink, { body: { code } });
-      return { token, user, at: (server) => createClient(server.url, token) };
+      return { handle, token, user, at: (server: { url: string }) => createClient(server.url, token) };
     },
   };
 }
 
-function launchServer(role, env) {
+function launchServer(role: string, env: NodeJS.ProcessEnv) {
   const child = spawn(process.execPath, [MAIN, 'serve', '--role', role], { env, stdio: ['ignore', 'ignore', 'pipe'] });
   const exited = once(child, 'close');
-  const log = [];
-  const started = Promise.withResolvers();
+  const log: string[] = [];
+  const started = Promise.withResolvers<string>();
   createInterface(child.stderr).on('line', (line) => {
     log.push(line);
-    if (line.includes('"msg":"ready"')) started.resolve(/listening at (http[^"]+)/.exec(log.join())?.[1]);
+    if (line.includes('"msg":"ready"')) started.resolve(/listening at (http[^"]+)/.exec(log.join())?.[1] ?? '');
   });
   return {
     log,
+    pid: child.pid,
     /** Resolves to `[exit code, signal]`. */
     exited,
     ready: () =>
       Promise.race([started.promise, exited.then(() => Promise.reject(new Error(`It ended:\n${log.join('\n')}`)))]),
-    signal: (name) => child.kill(name),
-    end(signal) {
+    signal: (name: NodeJS.Signals) => child.kill(name),
+    end(signal: NodeJS.Signals) {
       child.kill(signal);
       return exited;
     },

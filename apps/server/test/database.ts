@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { TestContext } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
@@ -14,7 +15,13 @@ import { MIGRATIONS_DIR } from '../src/locations.ts';
 
 const templatesDir = join(import.meta.dirname, '../.cache/database-templates');
 
-export function rethrow(error) {
+export interface TestDatabase {
+  dataDir: string;
+  databaseUrl: string | undefined;
+  remove(): Promise<void>;
+}
+
+export function rethrow(error: unknown) {
   throw error;
 }
 
@@ -32,7 +39,7 @@ export async function createEmbeddedDatabase() {
   return { dataDir, databaseUrl: undefined, remove: () => rm(dataDir, { recursive: true, force: true }) };
 }
 
-export async function createPostgresDatabase(clusterUrl) {
+export async function createPostgresDatabase(clusterUrl: string) {
   const dataDir = await createTemporaryDir();
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await runOnCluster(clusterUrl, `create database ${name}`);
@@ -47,19 +54,19 @@ export async function createPostgresDatabase(clusterUrl) {
 }
 
 /** Opens a database from one of the functions above, and closes and removes it when the test `t` ends. */
-export async function openForTest(t, created, onError = rethrow) {
+export async function openForTest(t: TestContext, created: TestDatabase, onError = rethrow) {
   const database = await openDatabase({ ...created, onError });
   t.after(() => database.close().finally(created.remove));
   return database;
 }
 
 /** Runs statements on a database from one of the functions above. An embedded one must not be open. */
-export async function runSql(created, statements) {
+export async function runSql(created: TestDatabase, statements: string) {
   const { jobConnection, close } = await openDatabase({ ...created, onError: rethrow });
   return (await jobConnection.executeSql(statements).finally(close)).rows;
 }
 
-async function runOnCluster(clusterUrl, statement) {
+async function runOnCluster(clusterUrl: string, statement: string) {
   const client = new pg.Client(clusterUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());
@@ -81,7 +88,7 @@ async function embeddedTemplate() {
   return template;
 }
 
-async function buildTemplate(template) {
+async function buildTemplate(template: string) {
   if (existsSync(template)) return;
   const dataDir = await mkdtemp(`${template}-`);
   const database = await openDatabase({ dataDir, databaseUrl: undefined, onError: rethrow });

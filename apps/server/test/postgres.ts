@@ -1,31 +1,34 @@
-import { execFile, execFileSync, spawn } from 'node:child_process';
+import { execFile, execFileSync, type SpawnOptions, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
+import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-const program = (name) => join(process.env.PG_BIN ?? '', name);
+const program = (name: string) => join(process.env.PG_BIN ?? '', name);
 
 /** PostgreSQL refuses to run as root. */
 function clusterOwner() {
   if (process.getuid?.() !== 0) return undefined;
-  const id = (flag) => Number(execFileSync('id', [flag, 'postgres'], { encoding: 'utf8' }));
+  const id = (flag: string) => Number(execFileSync('id', [flag, 'postgres'], { encoding: 'utf8' }));
   return { uid: id('-u'), gid: id('-g') };
 }
 
 async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const { port } = server.address();
+  const { port } = server.address() as AddressInfo;
   await once(server.close(), 'close');
   return port;
 }
 
-/** Starts a throwaway cluster on loopback, with the programs in PG_BIN or else on the PATH. */
-export async function startPostgres() {
+/**
+ * Starts a throwaway cluster on loopback, with the programs in PG_BIN or else on the PATH. Without `fsync` it still
+ * survives its own crash, though not the machine's.
+ */
+export async function startPostgres({ fsync = false } = {}) {
   const owner = clusterOwner();
   const folder = await mkdtemp(join(tmpdir(), 'pumpfoil-postgres-'));
   if (owner) await chown(folder, owner.uid, owner.gid);
@@ -37,7 +40,7 @@ export async function startPostgres() {
   await promisify(execFile)(program('initdb'), setUp, options);
 
   const port = await freePort();
-  let crash = await runCluster(port, options);
+  let crash = await runCluster(port, fsync, options);
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
     /** Stops without warning, as in a crash, runs `whileDown`, and starts again on the same port. */
@@ -46,7 +49,7 @@ export async function startPostgres() {
       try {
         await whileDown();
       } finally {
-        crash = await runCluster(port, options);
+        crash = await runCluster(port, fsync, options);
       }
     },
     async stop() {
@@ -57,12 +60,11 @@ export async function startPostgres() {
 }
 
 /** Runs the cluster as our child, so that it ends with an interrupted test run. Gives a function that crashes it. */
-async function runCluster(port, options) {
-  // With fsync off (-F) the cluster still survives its own crash, though not the machine's.
-  const args = ['-D', 'cluster', '-h', '127.0.0.1', '-p', `${port}`, '-k', '', '-F', '-N', '200'];
+async function runCluster(port: number, fsync: boolean, options: SpawnOptions) {
+  const args = ['-D', 'cluster', '-h', '127.0.0.1', '-p', `${port}`, '-k', '', '-c', `fsync=${fsync}`, '-N', '200'];
   const child = spawn(program('postgres'), args, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
   const exited = once(child, 'exit');
-  const ready = Promise.withResolvers();
+  const ready = Promise.withResolvers<void>();
   let log = '';
   child.stderr.on('data', (text) => {
     log = log.slice(-2000) + text;

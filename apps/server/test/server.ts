@@ -5,10 +5,10 @@ import { readSecret } from '../src/secrets.ts';
 import { startServer } from '../src/server.ts';
 import { readSettings } from '../src/settings.ts';
 import { createClient } from './client.ts';
-import { createTestDatabase } from './database.ts';
+import { createTestDatabase, type TestDatabase } from './database.ts';
 
 /** The variables of a server on a test database that reaches nothing beyond loopback. */
-export function testEnvironment({ dataDir, databaseUrl }) {
+export function testEnvironment({ dataDir, databaseUrl }: TestDatabase) {
   return {
     PUMPFOIL_DATA: dataDir,
     PUMPFOIL_PORT: '0',
@@ -30,10 +30,10 @@ export async function startTestServer({ env = {} } = {}) {
   const database = await createTestDatabase();
   const environment = { ...testEnvironment(database), ...env };
   let running = await startServer(readSettings({}, environment));
-  const { url, settings } = running;
+  const { url = '', settings } = running;
   const anonymous = createClient(url);
   const staff = createClient(url, readSecret(settings, 'staffSecret'));
-  const link = (handle = randomUUID()) => staff.call(createSignInLink, { body: { handle } });
+  const link = (handle: string = randomUUID()) => staff.call(createSignInLink, { body: { handle } });
 
   return {
     url,
