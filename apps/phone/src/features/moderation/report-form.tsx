@@ -26,7 +26,7 @@ export function ReportForm({ content, onDone }: { content: Content; onDone(): vo
           {t('why')}
         </Text>
         {REPORT_REASONS.map((reason) => (
-          <Row key={reason} title={t(`reason_${reason}`)} selected={reason === chosen} onPress={() => choose(reason)} />
+          <Row key={reason} title={t(`${reason}Reason`)} selected={reason === chosen} onPress={() => choose(reason)} />
         ))}
       </View>
       <Text variant="caption" color="muted">
