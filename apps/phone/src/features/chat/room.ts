@@ -113,6 +113,8 @@ export class Room {
 
   private async catchUp(lineIsUp: boolean): Promise<void> {
     const { epoch } = this;
+    // History leaves deleted messages out, so it could not correct what was heard before it.
+    if (this.revision === undefined) this.known.clear();
     try {
       for (let more = true; more; ) {
         const after = this.revision;
