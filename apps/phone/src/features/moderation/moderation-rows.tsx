@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '../../ui/button';
 import { FormFailure } from '../../ui/form';
 import { Row } from '../../ui/row';
+import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { useBlocking } from './queries.ts';
@@ -41,7 +42,9 @@ function BlockQuestion({ rider: { id, displayName: name }, onDone }: { rider: Pu
   });
   return (
     <>
-      <Text>{t('blockNote', { name })}</Text>
+      <Section title={t('blockRider', { name })}>
+        <Text>{t('blockNote')}</Text>
+      </Section>
       <FormFailure form={{ failure: blocking.error }} />
       <Button variant="danger" icon={Ban} label={t('block')} busy={blocking.isPending} onPress={blocking.mutate} />
     </>

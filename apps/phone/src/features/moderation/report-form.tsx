@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../ui/button';
 import { FormFailure } from '../../ui/form';
 import { Row } from '../../ui/row';
+import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { useReport } from './queries.ts';
@@ -21,14 +22,18 @@ export function ReportForm({ content, onDone }: { content: Content; onDone(): vo
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('why')}>
-        <Text variant="label" color="muted">
-          {t('why')}
-        </Text>
-        {REPORT_REASONS.map((reason) => (
-          <Row key={reason} title={t(`${reason}Reason`)} selected={reason === chosen} onPress={() => choose(reason)} />
-        ))}
-      </View>
+      <Section title={t('why')}>
+        <View role="radiogroup" aria-label={t('why')}>
+          {REPORT_REASONS.map((reason) => (
+            <Row
+              key={reason}
+              title={t(`${reason}Reason`)}
+              selected={reason === chosen}
+              onPress={() => choose(reason)}
+            />
+          ))}
+        </View>
+      </Section>
       <Text variant="caption" color="muted">
         {t('reportNote')}
       </Text>

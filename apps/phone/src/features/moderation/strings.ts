@@ -20,7 +20,7 @@ export const t = defineStrings('moderation', {
     reported: 'Reported. Thank you.',
     blockRider: 'Block {{name}}',
     blockNote:
-      'You will no longer see each other’s messages, shared sessions and foils. {{name}} is not told. You can undo this under Blocked riders.',
+      'You will no longer see each other’s messages, shared sessions and foils. They are not told. You can undo this under Blocked riders.',
     block: 'Block',
     blocked: '{{name}} is blocked.',
     blockedRiders: 'Blocked riders',
@@ -51,7 +51,7 @@ export const t = defineStrings('moderation', {
     reported: 'Gemeldet. Danke.',
     blockRider: '{{name}} blockieren',
     blockNote:
-      'Ihr seht gegenseitig keine Nachrichten, geteilten Sessions und Foils mehr. {{name}} wird nicht benachrichtigt. Unter „Blockierte Rider“ kannst du das aufheben.',
+      'Ihr seht gegenseitig keine Nachrichten, geteilten Sessions und Foils mehr. Die Person wird nicht benachrichtigt. Unter „Blockierte Rider“ kannst du das aufheben.',
     block: 'Blockieren',
     blocked: '{{name}} ist blockiert.',
     blockedRiders: 'Blockierte Rider',
@@ -83,7 +83,7 @@ export const t = defineStrings('moderation', {
     reported: 'C’est signalé. Merci.',
     blockRider: 'Bloquer {{name}}',
     blockNote:
-      'Vous ne verrez plus vos messages, sessions partagées et foils respectifs. {{name}} ne reçoit aucun avis. Tu peux annuler dans Riders bloqués.',
+      'Vous ne verrez plus vos messages, sessions partagées et foils respectifs. La personne n’est pas prévenue. Tu peux annuler dans Riders bloqués.',
     block: 'Bloquer',
     blocked: 'Tu as bloqué {{name}}.',
     blockedRiders: 'Riders bloqués',
