@@ -11,7 +11,7 @@ import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { LoadingState } from '../../ui/states';
-import { GUTTER, space } from '../../ui/theme';
+import { GUTTER, space, useTheme } from '../../ui/theme';
 import { useAccount } from '../auth/account';
 import { writeCoordinates } from './add/coordinates.ts';
 import { pinIn } from './map/frames.ts';
@@ -31,7 +31,8 @@ export function CommunityScreen({ route }: StaticScreenProps<{ show?: string } |
   const { queryClient } = useAccount();
   const refresh = useRefreshCommunity();
   const online = useOnline();
-  const window = useWindowDimensions();
+  const { colors } = useTheme();
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_SHARE);
   const { position, isDevice, isPending } = useWhereabouts();
   const search = useSpotSearch(position, { enabled: !isPending });
   const shown = queryClient.getQueryData<Position>(spotKey(route.params?.show ?? ''));
@@ -60,13 +61,18 @@ export function CommunityScreen({ route }: StaticScreenProps<{ show?: string } |
       }
     >
       <View style={typing && styles.folded}>
-        <SpotsMap
-          height={Math.round(window.height * MAP_SHARE)}
-          home={position}
-          shown={shown}
-          viewport={viewport}
-          onViewportChange={setViewport}
-        />
+        {/* A map that started before the rider's place is known would first load the whole world. */}
+        {isPending ? (
+          <View style={{ height: mapHeight, backgroundColor: colors.water }} />
+        ) : (
+          <SpotsMap
+            height={mapHeight}
+            home={position}
+            shown={shown}
+            viewport={viewport}
+            onViewportChange={setViewport}
+          />
+        )}
       </View>
       <View style={styles.search}>
         <SearchField search={search} onFocus={() => setTyping(Platform.OS !== 'web')} onBlur={() => setTyping(false)} />
