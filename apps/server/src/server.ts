@@ -1,6 +1,5 @@
 import { connectApple } from './auth/apple.ts';
 import { openDatabase } from './db/open-database.ts';
-import { createApp } from './http/app.ts';
 import { drain, listen } from './http/listen.ts';
 import { startJobs } from './jobs/jobs.ts';
 import { createLog } from './log.ts';
@@ -32,7 +31,11 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     const pool = startRecordingPool();
     closers.push(() => pool.close());
 
-    const database = await openDatabase({ dataDir: settings.dataDir, databaseUrl: settings.databaseUrl, onError });
+    // The routes load while the database starts: each takes about half a second.
+    const [database, { createApp }] = await Promise.all([
+      openDatabase({ dataDir: settings.dataDir, databaseUrl: settings.databaseUrl, onError }),
+      import('./http/app.ts'),
+    ]);
     closers.push(() => database.close());
     if (!settings.databaseUrl) generateSecrets(settings.dataDir);
 
