@@ -91,12 +91,12 @@ test('two riders share, view and chat through a server restart', async ({ page, 
   });
   await rider.call(deleteMessage, { params: { id: spot.id, messageId: regretted.id } });
   await say(rider, spot.id, 'Still there?');
-  await expect(button(otherPage, 'Send')).toBeEnabled({ timeout: 30_000 });
+  await expect(button(otherPage, 'Send')).toBeEnabled();
   await expect(input(otherPage)).toHaveValue('Typed meanwhile');
   await input(otherPage).press('Enter');
 
   for (const each of [page, otherPage]) {
-    await expect(message(each, 'Typed meanwhile')).toBeVisible({ timeout: 30_000 });
+    await expect(message(each, 'Typed meanwhile')).toBeVisible();
     await expect(each.getByText('Reconnecting…')).toBeHidden();
     await expect(button(log(each), /./)).toHaveCount(4);
     await expectInOrder(each, ['Glassy <b>today</b>', 'On my way', 'Still there?', 'Typed meanwhile']);

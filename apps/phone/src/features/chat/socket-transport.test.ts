@@ -1,20 +1,24 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
-import { signOut } from '@pumpfoil/core/api/auth';
-import { createSpot } from '@pumpfoil/core/api/spots';
-import { startTestServer } from '../../../../server/test/server.ts';
+import { WebSocketServer } from 'ws';
 import { createApiClient } from '../../api/client.ts';
 import { createSocketTransport } from './socket-transport.ts';
 
 test('the socket returns after silence, backs off while refused, and takes up a new token', async (t) => {
-  const server = await startTestServer();
-  t.after(() => server.stop());
-  let rider = await server.signIn();
-  const { id } = await rider.call(createSpot, { body: { name: 'Dock', lat: 47, lon: 8 } });
-  const api = createApiClient({ baseUrl: server.url, credentials: { token: () => rider.token } });
+  let token = 'good';
+  const server = new WebSocketServer({ host: '127.0.0.1', port: 0, path: '/spots/dock/chat' });
+  t.after(() => server.close());
+  server.on('connection', async (socket) => {
+    const hello = JSON.parse((await once(socket, 'message'))[0]);
+    if (hello.token === 'good') socket.send('{"type":"ready"}');
+    else socket.close(4401);
+  });
+  await once(server, 'listening');
+  const baseUrl = `http://127.0.0.1:${server.address().port}`;
+  const api = createApiClient({ baseUrl, credentials: { token: () => token } });
   let timer: { delayMs: number; run(): void } | undefined;
-  const transport = createSocketTransport(api, id, {
+  const transport = createSocketTransport(api, 'dock', {
     after(delayMs, run) {
       timer = { delayMs, run };
       return () => {
@@ -32,12 +36,13 @@ test('the socket returns after silence, backs off while refused, and takes up a 
   assert.equal(await statusAfter(runTimer), 'reconnecting');
   assert.equal(await statusAfter(runTimer), 'live');
 
-  assert.equal(await statusAfter(() => rider.call(signOut)), 'refused');
+  token = 'expired';
+  assert.equal(await statusAfter(runTimer), 'reconnecting');
   for (const longestMs of [1000, 2000, 4000, 8000, 15_000, 15_000]) {
     assert.ok(timer.delayMs >= longestMs / 2 && timer.delayMs <= longestMs);
     assert.equal(await statusAfter(runTimer), 'refused');
   }
-  rider = await server.signIn();
+  token = 'good';
   assert.equal(await statusAfter(runTimer), 'live');
   disconnect();
   assert.equal(timer, undefined);
