@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { SAXParser } from 'sax';
 import { FileError } from '../../recording/file-error.ts';
 import type { Parsing } from '../activity.ts';
+import { skimForLength } from './skim.ts';
 
 /** Names come in lower case and without their namespace prefix. */
 export interface ElementHandlers {
@@ -26,6 +27,7 @@ export function rootElementOf(head: Uint8Array): string | undefined {
 /** Streams the elements of a document to the handlers. Returns whether the document is whole. */
 export function* readElements(bytes: Uint8Array, handlers: ElementHandlers): Parsing<boolean> {
   const xml = legacyHookDecode(bytes);
+  yield* skimForLength(xml);
   // Not strict, because exporters leave `&` unescaped in names and put spaces before the declaration.
   const parser = new SAXParser(false, { lowercase: true, position: true, maxTagDepth: MAX_DEPTH });
   const path: string[] = [];
