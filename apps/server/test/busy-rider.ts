@@ -37,7 +37,7 @@ export async function useEverything(server, rider, place = { lat: 47.3, lon: 8.5
   await rider.call(deleteSession, { params: { id: deleted.id } });
 
   const secrets = [note, foilName, feedback, String(riderWeightKg), foil.id, session.id, removed.id, deleted.id];
-  return { displayName, spot, foil, sharedFoil, session, sharedSession, message, secrets };
+  return { displayName, spot, foil, sharedFoil, session, sharedSession, deleted, message, secrets };
 }
 
 /** Has each of two riders report the other's message, and then block the other. */

@@ -69,6 +69,8 @@ test('of a deleted account only empty messages and ownerless spots and shared fo
     ...omit(rows, IMPERSONAL),
     // What the bystander does about the rider is counted against the bystander.
     rate_limits: rows.rate_limits.filter((row) => !row.includes(bystandersSubject)),
+    // Erasing sweeps up the jobs of every deleted session, whoever's it was.
+    'pgboss.job': rows['pgboss.job'].filter((row) => !row.includes(theirs.deleted.id)),
   });
   const before = personal(await readSettledRows());
 
