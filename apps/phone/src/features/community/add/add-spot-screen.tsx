@@ -1,11 +1,7 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { common } from '../../../i18n/strings.ts';
-import { useOnline } from '../../../platform/connectivity';
-import { OfflineBanner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
 import { useDiscardGuard } from '../../../ui/discard';
-import { FormFailure } from '../../../ui/form';
+import { SaveFooter } from '../../../ui/save-footer';
 import { Bleed, Screen } from '../../../ui/screen';
 import { TextField } from '../../../ui/text-field';
 import { usePatchSession } from '../../sessions/mutations';
@@ -18,7 +14,6 @@ import { useSpotForm } from './use-spot-form.ts';
 /** `pin` is where the pin starts, as `writeCoordinates` gives it. `session` is the id of one that takes the spot. */
 export function AddSpotScreen({ route }: StaticScreenProps<{ pin?: string; session?: string } | undefined>) {
   const navigation = useNavigation();
-  const online = useOnline();
   const { pin = '', session = '' } = route.params ?? {};
   const start = parseCoordinates(pin);
   const [focus, setFocus] = useState(start && closeOn(start));
@@ -46,22 +41,7 @@ export function AddSpotScreen({ route }: StaticScreenProps<{ pin?: string; sessi
   }
 
   return (
-    <Screen
-      flush
-      footer={
-        <>
-          <OfflineBanner text={t('offline')} />
-          {online && <FormFailure form={form} />}
-          <Button
-            variant="primary"
-            label={common('save')}
-            disabled={!online}
-            busy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
-    >
+    <Screen flush footer={<SaveFooter form={form} offlineText={t('offline')} />}>
       <Bleed>
         <PinMap
           pin={parseCoordinates(coordinates.value)}

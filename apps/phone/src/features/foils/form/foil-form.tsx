@@ -2,12 +2,8 @@ import type { Dimensions, Foil } from '@pumpfoil/core/api/foils';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { common } from '../../../i18n/strings.ts';
-import { useOnline } from '../../../platform/connectivity';
-import { OfflineBanner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
 import { useDiscardGuard } from '../../../ui/discard';
-import { FormFailure } from '../../../ui/form';
+import { SaveFooter } from '../../../ui/save-footer';
 import { Screen } from '../../../ui/screen';
 import { SwitchRow } from '../../../ui/switch-row';
 import { TextField } from '../../../ui/text-field';
@@ -36,7 +32,6 @@ interface Props {
 /** A whole screen, which goes back once it has saved. */
 export function FoilForm({ foil, start, afterSave }: Props) {
   const navigation = useNavigation();
-  const online = useOnline();
   const { foilLimits, community_enabled: communityEnabled } = useConfig();
   const [done, setDone] = useState(false);
   const { form, pick, picked, measures } = useFoilForm({
@@ -59,21 +54,7 @@ export function FoilForm({ foil, start, afterSave }: Props) {
   const suggesting = !foil && name.trim() !== '' && name !== picked.name && wingAreaCm2 === (picked.wingAreaCm2 ?? '');
 
   return (
-    <Screen
-      footer={
-        <>
-          <OfflineBanner text={t('offline')} />
-          {online && <FormFailure form={form} />}
-          <Button
-            variant="primary"
-            label={common('save')}
-            disabled={!online}
-            busy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
-    >
+    <Screen footer={<SaveFooter form={form} offlineText={t('offline')} />}>
       <View style={styles.fields}>
         <TextField
           {...form.field('name')}
