@@ -42,6 +42,11 @@ test('acceptance 1: the first sign-in with Apple creates an account with an empt
   assert.equal(second.user.displayName, 'Rider');
 });
 
+test('an abusive name gives way to the default, and does not stop the sign-in', async () => {
+  const { user } = await signIn({ ...(await apple.credential()), name: 'Fuck You' });
+  assert.equal(user.displayName, 'Rider');
+});
+
 test('a long name is shortened between characters', async () => {
   const { user } = await signIn({ ...(await apple.credential()), name: `a${'🌊'.repeat(50)}` });
   assert.equal(user.displayName, `a${'🌊'.repeat(19)}`);
