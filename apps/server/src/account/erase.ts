@@ -4,6 +4,7 @@ import { type Rider, users } from '../auth/tables.ts';
 import { disownMessages } from '../chat/write.ts';
 import { forgetHitsOf } from '../db/rate-limit-store.ts';
 import { releaseSharedFoils } from '../foils/edit.ts';
+import { dropHiddenSpots } from '../moderation/bans.ts';
 import type { Services } from '../services.ts';
 import { removeJobsOfDeletedSessions } from '../sessions/orphaned-jobs.ts';
 
@@ -18,6 +19,7 @@ export function eraseAccount({ db, jobs }: Services<'db' | 'jobs'>, userId: stri
     if (!rider) return undefined;
     await endAllSignIns(tx, userId);
     await disownMessages(tx, userId);
+    await dropHiddenSpots(tx, userId);
     await releaseSharedFoils(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
     await removeJobsOfDeletedSessions(tx, jobs);
