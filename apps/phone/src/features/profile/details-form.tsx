@@ -1,9 +1,8 @@
 import { patchMe, type User } from '@pumpfoil/core/api/user';
-import { weightSchema } from '@pumpfoil/core/foils/limits';
+import { optionalWeightSchema } from '@pumpfoil/core/foils/limits';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { formatNumber } from '../../i18n/intl.ts';
 import { Button } from '../../ui/button';
 import { FormFailure, useForm } from '../../ui/form';
 import { Section } from '../../ui/section';
@@ -12,17 +11,15 @@ import { space } from '../../ui/theme';
 import { useToast } from '../../ui/toast';
 import { useRider } from '../auth/account';
 import { useConfig } from '../config/use-config';
+import { weightText } from '../foils/power/weight-field.ts';
 import { t } from './strings.ts';
 import { useDraft } from './use-draft';
 import { useUpdateRider } from './use-update-rider';
 
-const textsOf = ({ displayName, riderWeightKg: kg }: User) => ({
+const textsOf = ({ displayName, riderWeightKg }: User) => ({
   displayName,
-  riderWeightKg: kg === null ? '' : formatNumber(kg, String(kg).split('.')[1]?.length),
+  riderWeightKg: weightText(riderWeightKg),
 });
-
-/** An empty field takes the weight away. */
-const blankAsNull = (text: string) => text.trim() || null;
 
 export function DetailsForm() {
   const rider = useRider();
@@ -34,7 +31,7 @@ export function DetailsForm() {
   const form = useForm({
     schema: z.object({
       displayName: patchMe.body.shape.displayName,
-      riderWeightKg: z.preprocess(blankAsNull, weightSchema(foilLimits).nullable()),
+      riderWeightKg: optionalWeightSchema(foilLimits),
     }),
     initialValues: { ...saved, ...draft.typed() },
     async onSubmit(details, { resetForm }) {
