@@ -12,7 +12,9 @@ await rm(at('dist'), { recursive: true, force: true });
 await cp(at('apps/phone/dist/web'), at('dist/web'), { recursive: true });
 await cp(at('apps/server/migrations'), at('dist/migrations'), { recursive: true });
 await build({
-  entryPoints: [at('apps/server/src/cli/main.ts'), at('apps/server/src/sessions/recording-worker.ts')],
+  entryPoints: ['cli/main.ts', 'sessions/recording-worker.ts', 'db/embedded/database-worker.ts'].map((file) =>
+    at(`apps/server/src/${file}`),
+  ),
   entryNames: '[name]',
   outdir: at('dist/server'),
   bundle: true,

@@ -73,9 +73,9 @@ function rejectedByReason({ rejected }: Analysis): string[] {
   });
 }
 
-function summary({ analysis: a, rawDistanceM }: Analysed): string[] {
+function summary({ analysis: a }: Analysed): string[] {
   const rows = {
-    Session: [clock(a.totalTimeS), distance(rawDistanceM), `GPS ${whole(a.gpsCoverage * 100)}% of the time`],
+    Session: [clock(a.totalTimeS), distance(a.totalDistM), `GPS ${whole(a.gpsCoverage * 100)}% of the time`],
     'On foil': [clock(a.foilTimeS), distance(a.foilDistM)],
     Runs: [
       whole(a.runCount),
