@@ -24,7 +24,7 @@ export const t = defineStrings('privacy', {
     seen: 'Who sees it',
     riders: 'Other riders',
     ridersText:
-      'Your name and badge with your messages and shared sessions, the spots you add and the foils you share. Of a shared session: its date and time, its spot, and the track and figures of its detected runs, also on leaderboards. Never heart rate, weight, power, notes or the way to the water.',
+      'Your name and badge with your messages and shared sessions. Without your name, the spots you add and the foils you share. Of a shared session: its date and time, its spot, and the track and figures of its detected runs, also on leaderboards. Never heart rate, weight, power, notes or the way to the water.',
     staff: 'The people who run this server',
     staffText:
       'They read feedback and reports, with your name. They hold the database, and so can reach everything in it.',
@@ -69,7 +69,7 @@ export const t = defineStrings('privacy', {
     seen: 'Wer es sieht',
     riders: 'Andere Rider',
     ridersText:
-      'Name und Abzeichen bei deinen Nachrichten und geteilten Sessions, deine Spots und deine geteilten Foils. Von einer geteilten Session: Datum und Uhrzeit, den Spot sowie Track und Werte der erkannten Runs, auch in Bestenlisten. Nie Puls, Gewicht, Leistung, Notizen oder den Weg ans Wasser.',
+      'Name und Abzeichen bei deinen Nachrichten und geteilten Sessions. Ohne deinen Namen deine Spots und geteilten Foils. Von einer geteilten Session: Datum und Uhrzeit, den Spot sowie Track und Werte der erkannten Runs, auch in Bestenlisten. Nie Puls, Gewicht, Leistung, Notizen oder den Weg ans Wasser.',
     staff: 'Wer diesen Server betreibt',
     staffText: 'Liest Feedback und Meldungen, mit deinem Namen, und hat mit der Datenbank Zugriff auf alles darin.',
     maps: 'Der Kartenanbieter',
@@ -115,7 +115,7 @@ export const t = defineStrings('privacy', {
     seen: 'Qui le voit',
     riders: 'Les autres riders',
     ridersText:
-      'Ton nom et ton badge avec tes messages et tes sessions partagées, tes spots et tes foils partagés. D’une session partagée : la date et l’heure, le spot, la trace et les chiffres des runs détectés, y compris dans les classements. Jamais la fréquence cardiaque, le poids, la puissance, les notes ni le trajet jusqu’à l’eau.',
+      'Ton nom et ton badge avec tes messages et tes sessions partagées. Sans ton nom, tes spots et tes foils partagés. D’une session partagée : la date et l’heure, le spot, la trace et les chiffres des runs détectés, y compris dans les classements. Jamais la fréquence cardiaque, le poids, la puissance, les notes ni le trajet jusqu’à l’eau.',
     staff: 'Les personnes qui gèrent ce serveur',
     staffText:
       'Elles lisent les avis et les signalements, avec ton nom. Elles détiennent la base de données, et ont donc accès à tout son contenu.',

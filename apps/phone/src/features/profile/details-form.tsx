@@ -34,8 +34,10 @@ export function DetailsForm() {
       riderWeightKg: optionalWeightSchema(foilLimits),
     }),
     initialValues: { ...saved, ...draft.typed() },
-    async onSubmit(details, { resetForm }) {
-      const updated = await update.mutateAsync(details);
+    async onSubmit({ displayName, riderWeightKg }, { resetForm }) {
+      // The field shows the weight rounded, which must not replace it unasked.
+      const weightChanged = form.values.riderWeightKg !== saved.riderWeightKg;
+      const updated = await update.mutateAsync({ displayName, ...(weightChanged && { riderWeightKg }) });
       draft.clear();
       resetForm({ values: textsOf(updated) });
       toast({ text: t('saved') });
