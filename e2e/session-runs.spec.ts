@@ -48,7 +48,7 @@ test('tapping a run brings map and chart to it, and dragging on the chart follow
   expect(await marker.boundingBox()).not.toEqual(before);
   await expectAccessible(page);
   // A finger that moves up or down on the chart still scrolls the screen.
-  await expect(chart(page)).toHaveCSS('touch-action', 'pan-y');
+  await expect(chart(page).locator('..')).toHaveCSS('touch-action', 'pan-y');
 
   const [step, neighbour] = number > 1 ? ['Previous run', number - 1] : ['Next run', 2];
   await page.getByRole('button', { name: step }).click();

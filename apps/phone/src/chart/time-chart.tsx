@@ -1,19 +1,12 @@
 import type { Span } from '@pumpfoil/core/recording/recording';
 import { type ReactNode, useMemo, useState } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  type PanGestureConfig,
-  type TapGestureConfig,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
 import { useFormat } from '../features/auth/account';
 import { Text } from '../ui/text';
 import { HAIRLINE, makeStyles, space, useTheme } from '../ui/theme';
 import { type Band, type Lane, layOutChart, shareOf } from './layout.ts';
 import { Plot } from './plot';
+import { ScrubArea } from './scrub-area';
 
 interface TimeChartProps {
   /** What the chart shows, for screen readers. */
@@ -30,12 +23,7 @@ interface TimeChartProps {
 const VALUE_AXIS_WIDTH = 28;
 const LABEL_HEIGHT = 20;
 const TIME_LABEL_WIDTH = 56;
-/** A finger that moves this far sideways scrubs; one that first moves this far up or down scrolls the screen. */
-const DRAG_SLOP = 8;
 const MAX_LABEL_SCALE = 1.15;
-
-/** In browsers a gesture forgets the detector's `touchAction` when it renders again, so it carries its own. */
-type Scrollable = { touchAction: 'pan-y' };
 
 const percent = (share: number): DimensionValue => `${share * 100}%`;
 
@@ -47,29 +35,15 @@ export function TimeChart({ label, span, lanes, band, onScrub, children }: TimeC
   const [width, setWidth] = useState(0);
   const { height, shapes, valueTicks, timeTicks } = useMemo(() => layOutChart(span, lanes, band), [span, lanes, band]);
 
-  const scrub = ({ x }: { x: number }) => {
+  const scrub = (x: number) => {
     const share = Math.min(1, Math.max(0, x / width));
     onScrub?.(span.startT + share * (span.endT - span.startT));
   };
-  const drag: PanGestureConfig & Scrollable = {
-    runOnJS: true,
-    touchAction: 'pan-y',
-    activeOffsetX: [-DRAG_SLOP, DRAG_SLOP],
-    failOffsetY: [-DRAG_SLOP, DRAG_SLOP],
-    onUpdate: scrub,
-  };
-  const tap: TapGestureConfig & Scrollable = {
-    runOnJS: true,
-    touchAction: 'pan-y',
-    maxDistance: DRAG_SLOP,
-    onActivate: scrub,
-  };
-  const gesture = useCompetingGestures(usePanGesture(drag), useTapGesture(tap));
 
   const tickLabel = { variant: 'caption', color: 'muted', maxFontSizeMultiplier: MAX_LABEL_SCALE } as const;
   return (
     <View style={styles.chart}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <ScrubArea onScrub={scrub}>
         <View
           accessible
           role="img"
@@ -96,7 +70,7 @@ export function TimeChart({ label, span, lanes, band, onScrub, children }: TimeC
             {children}
           </View>
         </View>
-      </GestureDetector>
+      </ScrubArea>
     </View>
   );
 }
