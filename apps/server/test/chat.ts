@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { type ChatMessage, chatSocket, postMessage } from '@pumpfoil/core/api/chat';
-import { WebSocket } from 'ws';
+import WebSocket from 'ws';
 import type { createClient } from './client.ts';
 import { eventually } from './eventually.ts';
 
