@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 export const ROOT = resolve(import.meta.dirname, '..');
 
 /** Runs a command from the project's root, and throws if it fails. */
-export type Run = (command: string[], options?: { cwd?: string; env?: Record<string, string> }) => Promise<void>;
+type Run = (command: string[], options?: { cwd?: string; env?: Record<string, string> }) => Promise<void>;
 
 export interface Suite {
   name: string;

@@ -14,7 +14,8 @@ const testFiles = (folder: string, need?: string) =>
   globSync(`${folder}/**/*.test.ts`, { cwd: ROOT, exclude: ['**/node_modules'] })
     .filter((file) => file.match(NEEDS)?.[1] === need)
     .sort();
-const nodeTest = (files: string[]) => [process.execPath, '--test', '--test-reporter=spec', ...files];
+const NODE_FLAGS = ['--test', '--test-reporter=spec', '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON'];
+const nodeTest = (files: string[]) => [process.execPath, ...NODE_FLAGS, ...files];
 const SOURCES = '{apps,packages}';
 
 /** The slowest come first, so that the quick ones fill in beside them. */

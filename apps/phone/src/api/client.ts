@@ -5,7 +5,7 @@ import { ApiError } from './api-error.ts';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-export interface Credentials {
+interface Credentials {
   /** Null once the rider is signed out. */
   token(): string | null;
   renew(token: string): void;

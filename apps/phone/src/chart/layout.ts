@@ -20,7 +20,7 @@ export interface Band {
 export type PlotPoint = { x: number; y: number | null };
 
 /** What a plot draws. */
-export interface Shapes {
+interface Shapes {
   bands: { from: number; to: number; color: string }[];
   /** A line with a `floor` is filled down to it. */
   lines: { points: PlotPoint[]; color: string; width: number; floor: number | null }[];
