@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { createMMKV } from 'react-native-mmkv';
 import { createStorage, type Storage, type StoredItem } from './stored-item.ts';
 
-export type { Storage, StoredItem };
+export type { Storage };
 
 const opened = new Map<string, Storage>();
 
