@@ -73,11 +73,12 @@ export function RideView(props: RideViewProps) {
               {caption}
               {ride.runs.length === 0 && <NoRuns ride={ride} />}
               <FigureList values={ride.stats} names={headlineOf(ride.stats)} size="figure" />
+              {underHeadline}
             </>
           )}
           {hasTrack(ride) && <RideChart ride={ride} span={charted} zoomed={selected !== undefined} />}
         </View>
-        {selected ? <StretchFigures stretch={selected} runActions={runActions} /> : underHeadline}
+        {selected && <StretchFigures stretch={selected} runActions={runActions} />}
         <RunTable runs={ride.runs} stats={ride.stats} {...lists} />
         {ride.rejected.length > 0 && <RejectedList rejected={ride.rejected} {...lists} />}
         <FigureGroups stats={ride.stats} underEffort={underEffort} />
