@@ -11,7 +11,7 @@ export type Command =
   | { kind: 'exec'; text: string }
   | { kind: 'close' };
 
-export type Notification = [channel: string, payload: string];
+type Notification = [channel: string, payload: string];
 
 /** An error loses its own fields, such as PostgreSQL's code, on the way out of a thread. */
 export type Reply<Row = unknown> =
