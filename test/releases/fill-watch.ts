@@ -17,8 +17,9 @@ export async function fillWatch({ watchFolder }: Fixtures): Promise<void> {
   ];
   const config = { ...DEFAULT_WATCH_CONFIG, version: 7, pages: [['speed', 'hr'], ['clock']], alertHighMs: 6.5 };
   const { filesBeforeStop } = await rideSwiftWatch('2026-06-07T09:00:00.000Z', events, JSON.stringify(config));
+  const { reserve: _megabytesOfZeros, ...files } = filesBeforeStop;
   await mkdir(watchFolder);
-  for (const [name, base64] of Object.entries<string>(filesBeforeStop)) {
+  for (const [name, base64] of Object.entries<string>(files)) {
     await writeFile(join(watchFolder, name), base64, 'base64');
   }
 }
