@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../i18n/strings.ts';
@@ -23,11 +23,15 @@ export function Sheet({ visible, title, onClose, children, footer }: Props) {
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width > MAX_CONTENT_WIDTH;
   const isWeb = Platform.OS === 'web';
+  // iOS drops a sheet that opens while another fades out, so there a sheet only fades in.
+  const [closesAtOnce, setClosesAtOnce] = useState(false);
   return (
     <Modal
       visible={visible}
       transparent
-      animationType={isWeb ? 'none' : 'fade'}
+      animationType={isWeb || closesAtOnce ? 'none' : 'fade'}
+      onShow={() => setClosesAtOnce(Platform.OS === 'ios')}
+      onDismiss={() => setClosesAtOnce(false)}
       aria-label={title}
       onRequestClose={onClose}
       statusBarTranslucent
