@@ -19,7 +19,8 @@ interface Window {
 const hasEnded = lte(rateLimits.resetsAt, sql`now()`);
 const windowColumns = {
   current: rateLimits.hits,
-  ttl: sql`ceil(extract(epoch from ${rateLimits.resetsAt} - now()) * 1000)`.mapWith(Number),
+  // Not now(), which for a hit that had to wait for another lies before the window's start.
+  ttl: sql`greatest(1, floor(extract(epoch from ${rateLimits.resetsAt} - clock_timestamp()) * 1000))`.mapWith(Number),
 };
 
 /** Subjects come from requests. Hashed, they have a fixed size and keep addresses out of sight. */
