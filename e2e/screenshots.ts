@@ -8,6 +8,7 @@ import { openScreen } from './support/open-screen.ts';
 import { rideSeason } from './support/season.ts';
 import { serve } from './support/serve.ts';
 
+const SESSIONS = 60;
 const PHONES = {
   light: { viewport: { width: 390, height: 844 }, colorScheme: 'light', locale: 'en-GB' },
   dark: { viewport: { width: 390, height: 844 }, colorScheme: 'dark', locale: 'en-GB' },
@@ -27,7 +28,7 @@ if (!process.env.PUMPFOIL_WEB_DIR) buildWebApp();
 const server = await serve();
 const browser = await chromium.launch(playwright.use.launchOptions);
 try {
-  const { rider, screens } = await rideSeason(server);
+  const { rider, screens } = await rideSeason(server, SESSIONS);
 
   async function signIn(phone) {
     const page = await browser.newPage({ ...PHONES[phone], timezoneId: 'Europe/Zurich', serviceWorkers: 'block' });

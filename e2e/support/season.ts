@@ -8,7 +8,6 @@ import { patchMe } from '@pumpfoil/core/api/user';
 import { ride } from '../../apps/server/test/rides.ts';
 import type { Rider, Server } from './serve.ts';
 
-const SESSIONS = 60;
 const HOUR_MS = 3_600_000;
 const SPOTS = [
   { name: 'Mythenquai', lat: 47.3535, lon: 8.5378 },
@@ -35,18 +34,18 @@ function addRide(rider: Rider, hoursAgo: number, options: Parameters<typeof ride
 
 const share = (rider: Rider, id: string) => rider.call(patchSession, { params: { id }, body: { shared: true } });
 
-/** Fills a server with a rider who improves over 60 simulated sessions, and some company. Gives each screen's path. */
-export async function rideSeason(server: Server) {
+/** Fills a server with a rider who improves over `count` simulated sessions, and some company. Gives each screen's path. */
+export async function rideSeason(server: Server, count: number) {
   const rider = await join(server, 'Rider A', 2);
   const spots = [];
   for (const body of SPOTS) spots.push(await rider.call(createSpot, { body }));
   const [first, second] = await Promise.all(FOILS.map((body) => rider.call(createFoil, { body })));
 
   const sessions = [];
-  for (let index = 0; index < SESSIONS; index++) {
-    const options = { seed: index + 1, skill: 0.1 + (0.7 * index) / SESSIONS, origin: SPOTS[index % 4 === 0 ? 1 : 0] };
-    const { id } = await addRide(rider, 3 + 72 * (SESSIONS - 1 - index), options);
-    const foilId = index < SESSIONS / 2 ? first.id : second.id;
+  for (let index = 0; index < count; index++) {
+    const options = { seed: index + 1, skill: 0.1 + (0.7 * index) / count, origin: SPOTS[index % 4 === 0 ? 1 : 0] };
+    const { id } = await addRide(rider, 3 + 72 * (count - 1 - index), options);
+    const foilId = index < count / 2 ? first.id : second.id;
     sessions.unshift(await rider.call(patchSession, { params: { id }, body: { foilId } }));
   }
   await share(rider, sessions[0].id);
