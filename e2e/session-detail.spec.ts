@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { getSession, listSessions } from '@pumpfoil/core/api/sessions';
+import { getSession, listSessions, patchSession } from '@pumpfoil/core/api/sessions';
+import { createSpot } from '@pumpfoil/core/api/spots';
 import { RAMPS } from '../apps/phone/src/features/session-detail/ride/color-scale.ts';
 import { expect, expectAccessible, ride, test } from './support/fixtures.ts';
 import { expectAnalysed, importFiles } from './support/import.ts';
@@ -107,6 +108,14 @@ test('a session leaves as GPX, as its original file and, after a lost connection
   const picture = await downloadBy(page, 'Share or save');
   expect(picture.name).toBe('pumpfoil-2026-06-01-0900.png');
   expect([picture.bytes.readUInt32BE(16), picture.bytes.readUInt32BE(20)]).toEqual([1080, 1350]);
+
+  // The typeface has no emoji, and draws no box in its place.
+  const spot = await rider.call(createSpot, { body: { name: '🌊', lat: -45, lon: 100 } });
+  await rider.call(patchSession, { params: { id }, body: { spotId: spot.id } });
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Spot 🌊' })).toBeVisible();
+  await page.getByRole('button', { name: /^Share a picture/ }).click();
+  expect((await downloadBy(page, 'Share or save')).bytes.equals(picture.bytes)).toBe(true);
 });
 
 test('a failed analysis shows the raw distance and a Retry', async ({ page, openApp, rider }) => {

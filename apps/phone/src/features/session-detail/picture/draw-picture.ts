@@ -30,10 +30,19 @@ function paintOf(color: string) {
 const widthOf = (font: SkFont, text: string) =>
   font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
 
+/** Leaves out what the typeface lacks, such as the emoji in a spot's name, which Skia would draw as a box. */
+const drawable = (font: SkFont, text: string) =>
+  [...text]
+    .filter((character) => /\s/.test(character) || !font.getGlyphIDs(character).includes(0))
+    .join('')
+    .replace(/\s+/g, ' ')
+    .trim();
+
 /** Writes a line, smaller if it would not fit, and gives its width. */
 function writer(canvas: SkCanvas, typeface: SkTypeface) {
-  return (text: string, x: number, baseline: number, size: number, color: string, maxWidth = WIDTH) => {
+  return (line: string, x: number, baseline: number, size: number, color: string, maxWidth = WIDTH) => {
     const font = Skia.Font(typeface, size);
+    const text = drawable(font, line);
     font.setSize(size * Math.min(1, maxWidth / widthOf(font, text)));
     canvas.drawText(text, x, baseline, paintOf(color), font);
     return widthOf(font, text);
