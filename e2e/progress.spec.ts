@@ -55,7 +55,7 @@ test('progress by week, month and year, for each figure, and by foil and spot', 
   await radio(page, /^March 2020: 2:3\d min/).click();
   await expect(page.getByText('2 sessions')).toBeVisible();
   for (const [metric, shown] of [
-    ['Best run', /(39|40)\d\sm/],
+    ['Longest run', /(39|40)\d\sm/],
     ['Start success', /100\s%/],
     ['Distance per pump', /4\.\d\sm/],
   ]) {

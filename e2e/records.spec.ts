@@ -17,7 +17,7 @@ test('acceptance 8: after the session with the maximum speed is deleted, Records
 
   const record = button(page, /^Maximum speed/);
   await expect(record).toContainText(/21\.0\skm\/h/);
-  await expect(button(page, /^Best run.*Set in your latest session/)).toBeVisible();
+  await expect(button(page, /^Longest run(?! time).*Set in your latest session/)).toBeVisible();
   await expect(page.getByText('Needs your foil and weight')).toBeVisible();
   await expectAccessible(page);
 
@@ -43,7 +43,7 @@ test("the demo's records give way to a real session, which says so on Home; they
 
   await rider.addSession(sessionOf(Date.now(), pump(20, { kmh: 12 })));
   await openApp();
-  await expect(button(page, /^Holds 8 records/)).toContainText('Best run, Longest run time and 6 more');
+  await expect(button(page, /^Holds 8 records/)).toContainText('Longest run, Longest run time and 6 more');
 
   // A launch that cannot fetch the records has only the copy of the last one.
   await context.route(

@@ -22,7 +22,7 @@ test('tapping a run brings map and chart to it, and dragging on the chart follow
   await expect(runRows(page)).toHaveCount(runs.length);
   const inkWithoutDots = await countPixels(trackMap(page), [INK]);
 
-  await page.getByRole('button', { name: new RegExp(`^Run ${number}, Best run,`) }).click();
+  await page.getByRole('button', { name: new RegExp(`^Run ${number}, Longest run,`) }).click();
   await expect(page.getByRole('heading', { name: `Run ${number} of ${runs.length}` })).toBeVisible();
   await expect(trackMap(page)).toBeInViewport({ ratio: 0.9 });
   await expect(chart(page)).toBeInViewport({ ratio: 0.9 });

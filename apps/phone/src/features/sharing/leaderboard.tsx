@@ -9,6 +9,7 @@ import { EmptyState, ErrorState, LoadingState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useAccount, useFormat } from '../auth/account';
+import { t as figureLabel } from '../session-detail/figures/strings.ts';
 import { useLeaderboard } from './queries.ts';
 import { RiderRow } from './rider-row';
 import { t } from './strings.ts';
@@ -39,7 +40,7 @@ export function Leaderboard({ spotId, metric, setMetric, period, setPeriod }: Pr
       <View style={styles.choices}>
         <Segmented<LeaderboardMetric>
           label={t('metric')}
-          options={LEADERBOARD_METRICS.map((value) => ({ value, label: t(value) }))}
+          options={LEADERBOARD_METRICS.map((value) => ({ value, label: figureLabel(value) }))}
           value={metric}
           onChange={setMetric}
         />

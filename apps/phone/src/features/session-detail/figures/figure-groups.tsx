@@ -7,8 +7,8 @@ import { FigureList } from './figure-list';
 import { type FigureName, headlineOf } from './figures.ts';
 import { t } from './strings.ts';
 
-const GROUPS: { title: 'speed' | 'technique' | 'effort' | 'session'; names: FigureName[]; ofRuns: boolean }[] = [
-  { title: 'speed', names: ['avgSpeedMs', 'maxSpeedMs', 'max3sSpeedMs', 'longestRunS'], ofRuns: true },
+const GROUPS: { title: 'onFoil' | 'technique' | 'effort' | 'session'; names: FigureName[]; ofRuns: boolean }[] = [
+  { title: 'onFoil', names: ['avgSpeedMs', 'maxSpeedMs', 'max3sSpeedMs', 'longestRunS'], ofRuns: true },
   {
     title: 'technique',
     names: ['pumpCount', 'avgPumpHz', 'distPerPumpM', 'glideCount', 'longestGlideS'],
