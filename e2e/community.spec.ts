@@ -68,6 +68,14 @@ test('spots are clustered, searched and sorted from the latest session, or from 
   await expect(rows).toHaveText([/Île/]);
 });
 
+test('Add Spot without a pin starts where the rider last rode', async ({ page, rider, openApp }) => {
+  await rider.addSession(ride({ origin: { lat: 20.5, lon: 40.5 } }).bytes);
+  await openApp('add-spot');
+  await expect(page.locator('.maplibregl-ctrl-scale')).toHaveText(/^\d+\sm$/);
+  await page.getByRole('region', { name: 'Map for placing the pin' }).click();
+  await expect(field(page, 'Latitude, longitude')).toHaveValue(/^20\.[45]\d+, 40\.[45]\d+$/);
+});
+
 test('a session adds a spot at its first run or takes its twin, and follows a rename and a deletion', async ({
   page,
   rider,
@@ -153,7 +161,7 @@ test('one rider previews and shares, another views, and unsharing takes it away'
   await openApp(`spots/${spot.id}`, { page: other, rider: await server.signIn() });
   const standing = button(other.getByRole('group', { name: 'Leaderboard' }), /Rider A/);
   await expect(standing).toContainText(/\d m$/);
-  await other.getByRole('radio', { name: 'Best 3 s speed' }).click();
+  await other.getByRole('radio', { name: 'Best 3 seconds' }).click();
   await expect(standing).toContainText('km/h');
   await expect(button(other, 'Edit spot')).toHaveCount(0);
   await expectAccessible(other);
@@ -164,6 +172,11 @@ test('one rider previews and shares, another views, and unsharing takes it away'
 
   await shareSwitch.click();
   await expect(shareSwitch).not.toBeChecked();
+  // The other rider returns to the app, where the session is still open.
+  await expect(async () => {
+    await other.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
+    await expect(other.getByText('This session is not shared')).toBeVisible({ timeout: 2000 });
+  }).toPass();
   await button(other, 'Back').click();
   await expect(other.getByText('Nothing shared here yet')).toBeVisible();
   await other.goto(`${server.url}/app/shared/${id}`);

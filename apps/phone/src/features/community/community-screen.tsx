@@ -97,5 +97,5 @@ export function CommunityScreen({ route }: StaticScreenProps<{ show?: string } |
 
 const styles = StyleSheet.create({
   folded: { height: 0, overflow: 'hidden' },
-  search: { paddingHorizontal: GUTTER, paddingVertical: space.md },
+  search: { paddingHorizontal: GUTTER, paddingTop: space.md, paddingBottom: space.xl },
 });

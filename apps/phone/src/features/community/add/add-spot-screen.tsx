@@ -1,11 +1,12 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDiscardGuard } from '../../../ui/discard';
 import { SaveFooter } from '../../../ui/save-footer';
 import { Bleed, Screen } from '../../../ui/screen';
 import { TextField } from '../../../ui/text-field';
 import { usePatchSession } from '../../sessions/mutations';
 import { t } from '../strings.ts';
+import { useWhereabouts } from '../use-whereabouts.ts';
 import { parseCoordinates, writeCoordinates } from './coordinates.ts';
 import { closeOn, PinMap } from './pin-map';
 import { TwinSheet } from './twin-sheet';
@@ -17,6 +18,8 @@ export function AddSpotScreen({ route }: StaticScreenProps<{ pin?: string; sessi
   const { pin = '', session = '' } = route.params ?? {};
   const start = parseCoordinates(pin);
   const [focus, setFocus] = useState(start && closeOn(start));
+  const { position: whereabouts } = useWhereabouts();
+  const nearRider = useMemo(() => whereabouts && closeOn(whereabouts), [whereabouts]);
   const [savedId, setSavedId] = useState<string>();
   const patch = usePatchSession(session);
 
@@ -45,7 +48,7 @@ export function AddSpotScreen({ route }: StaticScreenProps<{ pin?: string; sessi
       <Bleed>
         <PinMap
           pin={parseCoordinates(coordinates.value)}
-          focus={focus}
+          focus={focus ?? nearRider}
           onPin={(position) => coordinates.onChangeText(writeCoordinates(position))}
           onFocus={setFocus}
         />

@@ -20,4 +20,4 @@ export function RuleList() {
   );
 }
 
-const styles = StyleSheet.create({ intro: { paddingBottom: space.md } });
+const styles = StyleSheet.create({ intro: { paddingBottom: space.xl } });
